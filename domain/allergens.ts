@@ -1,0 +1,32 @@
+/** The fourteen allergens of UK and EU food law. */
+export const ALLERGENS = [
+  'gluten',
+  'dairy',
+  'egg',
+  'nuts',
+  'peanut',
+  'soy',
+  'fish',
+  'shellfish',
+  'molluscs',
+  'sesame',
+  'celery',
+  'mustard',
+  'lupin',
+  'sulphites',
+] as const;
+export type Allergen = (typeof ALLERGENS)[number];
+
+/** People use "shellfish" for both kinds, so a warning for either covers both. */
+function family(allergen: Allergen): Allergen {
+  return allergen === 'molluscs' ? 'shellfish' : allergen;
+}
+
+/** The declared allergens that a diner with this avoid-list must be warned of. */
+export function allergensToWarnOf(
+  declared: readonly Allergen[],
+  avoided: readonly Allergen[],
+): Allergen[] {
+  const avoidedFamilies = avoided.map(family);
+  return declared.filter((allergen) => avoidedFamilies.includes(family(allergen)));
+}

@@ -1,0 +1,135 @@
+import * as z from 'zod';
+import { LISTING_PORTIONS, RADIUS_KM, TEXT_LIMITS } from '../limits.ts';
+import { AUDIENCES, LISTING_STATUSES } from '../listings.ts';
+import { dishSnapshot } from './dishes.ts';
+import type { Endpoints } from './endpoint.ts';
+import {
+  allergen,
+  byId,
+  currency,
+  id,
+  instant,
+  instantInput,
+  latitude,
+  longitude,
+  minorUnits,
+  pageOf,
+  pageQuery,
+  paragraphs,
+  person,
+  point,
+  queryFlag,
+  queryNumber,
+  wholeNumber,
+} from './fields.ts';
+
+/** What every list shows of a dinner. */
+export const dinnerSummary = z.object({
+  id,
+  dishName: z.string(),
+  photoUrl: z.string().nullable(),
+  allergens: z.array(allergen),
+  cook: person,
+  status: z.enum(LISTING_STATUSES),
+  portionsTotal: z.int(),
+  portionsLeft: z.int(),
+  pricePerPortionMinor: minorUnits,
+  currency,
+  pickupStart: instant,
+  pickupEnd: instant,
+  timeZone: z.string(),
+  areaLabel: z.string(),
+});
+export type DinnerSummary = z.output<typeof dinnerSummary>;
+
+/** `lat`, `lng` and `distanceKm` are those of the snapped point, never of the home. */
+const dinnerCard = dinnerSummary.extend({
+  lat: z.number(),
+  lng: z.number(),
+  distanceKm: z.number(),
+  isFollowed: z.boolean(),
+});
+export type DinnerCard = z.output<typeof dinnerCard>;
+
+export const pickupAddress = point.extend({ line: z.string() });
+export type PickupAddress = z.output<typeof pickupAddress>;
+
+export const listing = dinnerCard.extend({
+  dishId: id.nullable(),
+  cookId: id,
+  dishSnapshot,
+  note: z.string().nullable(),
+  audience: z.enum(AUDIENCES),
+  createdAt: instant,
+  distanceKm: z.number().nullable(),
+  /** Only for the cook, and for diners while their reservation is confirmed. */
+  address: pickupAddress.optional(),
+  /** The caller's confirmed reservation of this dinner, if any. */
+  reservationId: id.nullable(),
+});
+export type Listing = z.output<typeof listing>;
+
+export const listingInput = z.object({
+  dishId: id,
+  portionsTotal: wholeNumber(LISTING_PORTIONS),
+  pricePerPortionMinor: z.int("Give the price in the currency's minor unit."),
+  pickupStart: instantInput,
+  pickupEnd: instantInput,
+  note: paragraphs(TEXT_LIMITS.listingNote).nullish(),
+  audience: z.enum(AUDIENCES).default('everyone'),
+});
+export type ListingInput = z.output<typeof listingInput>;
+
+const radiusMessage = `Choose a radius from ${RADIUS_KM.min} to ${RADIUS_KM.max} km.`;
+
+/** The point and radius default to the caller's own area and setting. */
+const feedFilter = z.object({
+  lat: queryNumber(latitude).optional(),
+  lng: queryNumber(longitude).optional(),
+  radiusKm: queryNumber(
+    z.number(radiusMessage).min(RADIUS_KM.min, radiusMessage).max(RADIUS_KM.max, radiusMessage),
+  ).optional(),
+  friendsOnly: queryFlag.default(false),
+});
+export type FeedFilter = z.output<typeof feedFilter>;
+
+/** Dinners in one grid cell share a pin. */
+const pin = point.extend({ listingIds: z.array(id) });
+export type Pin = z.output<typeof pin>;
+
+export const listingEndpoints = {
+  'GET /listings': {
+    summary: "Tonight's open dinners nearby: followed cooks first, then the nearest",
+    query: feedFilter.extend(pageQuery.shape),
+    output: pageOf(dinnerCard),
+  },
+  'GET /listings/pins': {
+    summary: 'Map pins for all open dinners within the radius',
+    query: feedFilter,
+    output: pageOf(pin),
+  },
+  'GET /listings/cards': {
+    summary: "The cards behind map pins; `ids` is a comma-separated list of the pins' listing ids",
+    query: z.object({
+      ids: z
+        .string()
+        .transform((ids) => ids.split(','))
+        .pipe(z.array(id).max(100)),
+    }),
+    output: pageOf(dinnerCard),
+  },
+  'POST /listings': { summary: "Post tonight's dinner", body: listingInput, output: listing },
+  'GET /listings/:id': { summary: 'One dinner', params: byId, output: listing },
+  'PATCH /listings/:id': {
+    summary: "Change your dinner's portions, down to those reserved",
+    params: byId,
+    body: listingInput.pick({ portionsTotal: true }),
+    output: listing,
+  },
+  'GET /users/:id/listings': {
+    summary: "A cook's live or past dinners, newest first",
+    params: byId,
+    query: pageQuery.extend({ when: z.enum(['live', 'past']) }),
+    output: pageOf(dinnerSummary),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { RADIUS_KM, TEXT_LIMITS } from '../limits.ts';
+import { OPTIONAL_NOTICE_KINDS } from '../notices.ts';
+import type { Endpoints } from './endpoint.ts';
+import {
+  allergen,
+  currency,
+  instant,
+  line,
+  paragraphs,
+  person,
+  photoUrl,
+  point,
+  setOf,
+  wholeNumber,
+} from './fields.ts';
+
+export const address = point.extend({
+  line: z.string(),
+  areaLabel: z.string(),
+  timeZone: z.string(),
+  country: z.string(),
+  currency,
+});
+export type Address = z.output<typeof address>;
+
+const optionalNoticeKind = z.enum(OPTIONAL_NOTICE_KINDS);
+
+/** One's own account. Others only ever get a `Person` or a `Profile`. */
+export const user = person.extend({
+  email: z.string(),
+  bio: z.string().nullable(),
+  /** False until the user has chosen a name and an area. */
+  isSetUp: z.boolean(),
+  areaLat: z.number().nullable(),
+  areaLng: z.number().nullable(),
+  areaLabel: z.string().nullable(),
+  radiusKm: z.int(),
+  cookDeclaration: z.boolean(),
+  address: address.nullable(),
+  avoidAllergens: z.array(allergen),
+  mutedNotices: z.array(optionalNoticeKind),
+  createdAt: instant,
+});
+export type User = z.output<typeof user>;
+
+export const profileInput = z.object({
+  displayName: line(TEXT_LIMITS.displayName),
+  bio: paragraphs(TEXT_LIMITS.bio).nullable(),
+  photoUrl: photoUrl.nullable(),
+});
+
+const userChanges = profileInput
+  .extend({
+    radiusKm: wholeNumber(RADIUS_KM),
+    cookDeclaration: z.boolean(),
+    avoidAllergens: setOf(allergen),
+    mutedNotices: setOf(optionalNoticeKind),
+  })
+  .partial();
+export type UserChanges = z.output<typeof userChanges>;
+
+export const addressInput = point.extend({ line: line(TEXT_LIMITS.addressLine) });
+export type AddressInput = z.output<typeof addressInput>;
+
+export const meEndpoints = {
+  'GET /me': { summary: 'Your account', output: user },
+  'PATCH /me': { summary: 'Change your profile or settings', body: userChanges, output: user },
+  'PUT /me/area': { summary: 'Set where you look for dinners', body: point, output: user },
+  'PUT /me/address': {
+    summary: 'Set where diners pick up your dinners',
+    body: addressInput,
+    output: address,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { NOTICE_KINDS } from '../notices.ts';
+import type { Endpoints } from './endpoint.ts';
+import { id, instant, pageOf, pageQuery, setOf } from './fields.ts';
+
+const noticeKind = z.enum(NOTICE_KINDS);
+
+const notice = z.object({
+  id,
+  kind: noticeKind,
+  title: z.string(),
+  body: z.string(),
+  /** The path in the app that it is about. */
+  link: z.string(),
+  isRead: z.boolean(),
+  createdAt: instant,
+});
+export type Notice = z.output<typeof notice>;
+
+const badges = z.object({
+  unreadNotices: z.int(),
+  unreadByKind: z.partialRecord(noticeKind, z.int()),
+  unreadMessages: z.int(),
+  upcomingReservations: z.int(),
+});
+export type Badges = z.output<typeof badges>;
+
+export const noticeEndpoints = {
+  'GET /notices': { summary: 'Your notices', query: pageQuery, output: pageOf(notice) },
+  'GET /badges': { summary: 'The counts on tabs and icons', output: badges },
+  'POST /notices/read': {
+    summary: 'Mark your notices read: all, or those of some kinds',
+    body: z.object({ kinds: setOf(noticeKind).optional() }),
+  },
+  'PUT /session/push-token': {
+    summary: "Send pushes to this session's device",
+    body: z.object({ token: z.string().regex(/^[\w:-]{1,4096}$/) }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { MAX_JSON_BYTES } from '../limits.ts';
+import type { Endpoints } from './endpoint.ts';
+import { allergen, byId, instantInput, setOf } from './fields.ts';
+import { reservation } from './reservations.ts';
+
+const paymentInput = z.object({
+  pickupSlot: instantInput.optional(),
+  /** The allergens on the diner's avoid-list that they have seen and accepted. */
+  acknowledgedAllergens: setOf(allergen).default([]),
+});
+export type PaymentInput = z.output<typeof paymentInput>;
+
+const paymentIntent = z.object({ paymentIntentId: z.string(), clientSecret: z.string() });
+export type PaymentIntent = z.output<typeof paymentIntent>;
+
+export const cardNumber = z
+  .string('Enter the card number.')
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d{12,19}$/, 'Enter the long number on the card.');
+
+export const paymentEndpoints = {
+  'POST /reservations/:id/payment': {
+    summary: 'Choose a slot and get the intent to pay. Repeating the call gives the same intent',
+    params: byId,
+    body: paymentInput,
+    output: paymentIntent,
+  },
+  'POST /reservations/:id/payment/check': {
+    summary: 'Ask the provider how the payment went, after the card form has finished',
+    params: byId,
+    output: reservation,
+  },
+  'POST /demo/pay': {
+    summary: 'Pay a simulated intent with a test card',
+    demoOnly: true,
+    body: z.object({
+      paymentIntentId: z.string().regex(/^[\w-]{1,100}$/),
+      cardNumber,
+      /** The 3-D Secure answer, after `requires_challenge`. */
+      challengeCode: z.string().max(10).optional(),
+    }),
+    output: z.object({
+      status: z.enum(['succeeded', 'requires_challenge', 'declined']),
+      message: z.string().optional(),
+    }),
+  },
+  'POST /webhooks/payments': {
+    summary: "The payment provider's signed events",
+    access: 'public',
+    body: { maxBytes: MAX_JSON_BYTES },
+    output: z.object({ received: z.literal(true) }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,15 @@
+/** The kinds of notice that a user can turn off. */
+export const OPTIONAL_NOTICE_KINDS = [
+  'reservation',
+  'cancellation',
+  'reminder',
+  'note',
+  'message',
+  'follower',
+  'new_dinner',
+] as const;
+export type OptionalNoticeKind = (typeof OPTIONAL_NOTICE_KINDS)[number];
+
+/** Notices about health, money and one's account always arrive. */
+export const NOTICE_KINDS = [...OPTIONAL_NOTICE_KINDS, 'allergen', 'money', 'account'] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];

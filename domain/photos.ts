@@ -1,0 +1,8 @@
+export const MAX_PHOTO_BYTES = 25 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 120_000_000;
+
+/** Every photo is stored at these widths; `?w=` on its URL picks one. */
+export const PHOTO_WIDTHS = [240, 720, 1440] as const;
+export type PhotoWidth = (typeof PHOTO_WIDTHS)[number];
+
+export const PHOTO_URL_PREFIX = '/api/photos/';

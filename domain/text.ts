@@ -1,0 +1,43 @@
+import type { Range } from './limits.ts';
+
+/** Room for the longest emoji, but not for thousands of accents piled on one letter. */
+const MAX_UNITS_PER_CHARACTER = 32;
+
+const graphemes = new Intl.Segmenter();
+
+export function countCharacters(text: string): number {
+  return Array.from(graphemes.segment(text)).length;
+}
+
+/** Text as it is stored: composed, trimmed, and without controls or direction overrides. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/\p{Surrogate}/gu, '\uFFFD')
+    .replace(/\r\n?/g, '\n')
+    .replace(/\t/g, ' ')
+    .replace(/[^\P{Cc}\n]|[\u202A-\u202E\u2066-\u2069\uFEFF\u200B]/gu, '')
+    .normalize('NFC')
+    .trim();
+}
+
+export function cleanLine(text: string): string {
+  return cleanText(text).replace(/\s+/g, ' ');
+}
+
+/** Says what is wrong with the length of cleaned text, if anything. */
+export function lengthProblem(text: string, { min, max }: Range): string | undefined {
+  const tooLong = `Use at most ${max} characters.`;
+  if (text.length > max * MAX_UNITS_PER_CHARACTER) return tooLong;
+  const length = countCharacters(text);
+  if (length > max) return tooLong;
+  if (length >= min) return undefined;
+  return min === 1 ? 'Fill this in.' : `Use at least ${min} characters.`;
+}
+
+export function firstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

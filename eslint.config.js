@@ -1,0 +1,51 @@
+import js from '@eslint/js';
+import angular from 'angular-eslint';
+import { defineConfig } from 'eslint/config';
+import ts from 'typescript-eslint';
+
+const TESTS = ['**/*.test.ts', '**/*.spec.ts', 'server/test/**', 'e2e/**'];
+const TOOL_CONFIGS = ['*.config.js', '{vitest,playwright}.config.ts', '.dependency-cruiser.js'];
+
+export default defineConfig(
+  { ignores: ['dist', '.tools', '.angular', '.data', 'android', 'ios', 'test-results'] },
+  {
+    files: ['**/*.{ts,js,mjs}'],
+    extends: [js.configs.recommended, ts.configs.strict, ts.configs.stylistic],
+    rules: { eqeqeq: 'error', 'no-undef': 'off' },
+  },
+  {
+    files: ['**/*.ts'],
+    ignores: [...TESTS, ...TOOL_CONFIGS],
+    extends: [ts.configs.strictTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
+      // It takes `({ ref }) => …`, which is how Kysely is written, for a method losing its object.
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    files: ['src/**/*.ts'],
+    ignores: TESTS,
+    extends: [angular.configs.tsRecommended],
+    processor: angular.processInlineTemplates,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@ionic/angular',
+          message: 'Import one part, such as @ionic/angular/ion-content: the root adds 400 kB.',
+          allowTypeImports: true,
+        },
+        { name: 'ionicons', message: 'Use <app-icon>.' },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.html'],
+    extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
+  },
+);

@@ -1,0 +1,70 @@
+import { hash } from 'node:crypto';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { after } from '#domain/time';
+import type { Basics } from './context.ts';
+import { AppError } from './errors.ts';
+
+export interface RateLimit {
+  name: string;
+  max: number;
+  windowMs: number;
+  /** How many uses a server claims at once, so that most requests need no query. */
+  batch?: number;
+  message: string;
+}
+
+interface Claim {
+  left: number;
+  /** Nothing more can be claimed in this window. */
+  isLast: boolean;
+  resetsAt: Date;
+}
+
+const claimsByServer = new WeakMap<object, LRUCache<string, Claim>>();
+
+/** Counts one use, or refuses it. The count is in the database, so all servers share the limit. */
+export async function countUse(basics: Basics, limit: RateLimit, subject: string): Promise<void> {
+  const claims = claimsByServer.get(basics.db) ?? new LRUCache({ max: 50_000 });
+  claimsByServer.set(basics.db, claims);
+  // Hashed, so that the table holds no e-mail or IP address.
+  const key = hash('sha256', `${limit.name} ${subject}`, 'base64url');
+  const now = basics.clock.now();
+  const isCurrent = (claim: Claim | undefined): claim is Claim =>
+    claim !== undefined && claim.resetsAt > now && claim.resetsAt <= after(now, limit.windowMs);
+
+  let claim = claims.get(key);
+  if (!isCurrent(claim) || (claim.left === 0 && !claim.isLast)) {
+    claim = await claimBatch(basics, limit, key, now);
+    const meanwhile = claims.get(key);
+    if (isCurrent(meanwhile)) claim.left += meanwhile.left;
+    claims.set(key, claim);
+  }
+  if (claim.left === 0) throw new AppError('rate_limited', limit.message);
+  claim.left -= 1;
+}
+
+async function claimBatch(
+  { db }: Basics,
+  { max, windowMs, batch = 1 }: RateLimit,
+  key: string,
+  now: Date,
+): Promise<Claim> {
+  const windowEnd = after(now, windowMs);
+  // The upper bound ends a window that a clock moved backwards has left in the future.
+  const isRunning = sql`rate_limits.resets_at > ${now}
+    and rate_limits.resets_at < ${after(windowEnd, windowMs)}`;
+  const { used, resetsAt } = await db
+    .insertInto('rateLimits')
+    .values({ key, used: batch, resetsAt: windowEnd })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        used: sql`excluded.used + case when ${isRunning} then rate_limits.used else 0 end`,
+        resetsAt: sql`case when ${isRunning} then rate_limits.resets_at else excluded.resets_at end`,
+      }),
+    )
+    .returning(['used', 'resetsAt'])
+    .executeTakeFirstOrThrow();
+  const left = Math.max(0, Math.min(batch, max - (used - batch)));
+  return { left, isLast: used >= max, resetsAt };
+}

@@ -1,0 +1,79 @@
+import { EventEmitter } from 'node:events';
+import { type Broadcast, BROADCAST_CHANNEL } from './common/broadcast.ts';
+import { Clock } from './common/clock.ts';
+import type { Config } from './common/config.ts';
+import type { Basics, Context, Ports } from './common/context.ts';
+import { JobQueue } from './common/job-queue.ts';
+import { createLogger } from './common/log.ts';
+import { migrate } from './db/migrate.ts';
+import { openDatabase } from './db/open-database.ts';
+import { claimInstallation } from './db/installation.ts';
+import { dinnersBackground } from './wiring/dinners-background.ts';
+import { moneyBackground } from './wiring/money-background.ts';
+import { moneyPorts } from './wiring/money.ts';
+import { platformBackground } from './wiring/platform-background.ts';
+import { platformPorts } from './wiring/platform.ts';
+import { socialBackground } from './wiring/social-background.ts';
+import { socialPorts } from './wiring/social.ts';
+
+export interface OpenContext {
+  ctx: Context;
+  /** Tells streams and loops to end. */
+  beginStopping: () => void;
+  close: () => Promise<void>;
+}
+
+function choosePorts(basics: Basics): Ports {
+  return { ...platformPorts(basics), ...moneyPorts(basics), ...socialPorts(basics) };
+}
+
+/** Opens and migrates the database, and builds everything that operations need. */
+export async function openContext(config: Config): Promise<OpenContext> {
+  const log = createLogger(config);
+  const database = await openDatabase(config, log);
+  const { db } = database;
+  const background = [platformBackground, dinnersBackground, moneyBackground, socialBackground];
+  const jobs = new JobQueue(
+    database.bossOptions,
+    background.flatMap((part) => part.jobs),
+    log,
+  );
+  const close = async (): Promise<void> => {
+    await jobs.close();
+    await database.close();
+  };
+
+  try {
+    await migrate(db);
+    const clock = new Clock();
+    clock.set({ offsetMs: await claimInstallation(db, config.MODE), setAt: 0 });
+    await jobs.open();
+
+    const broadcasts: Context['broadcasts'] = new EventEmitter();
+    broadcasts.on('broadcast', (broadcast) => {
+      if (broadcast.kind === 'clock_moved') clock.set(broadcast.setting);
+    });
+    await database.listen(BROADCAST_CHANNEL, {
+      onMessage: (payload) => broadcasts.emit('broadcast', JSON.parse(payload) as Broadcast),
+      onGap: () => broadcasts.emit('broadcast', { kind: 'gap' }),
+    });
+
+    const stopping = new AbortController();
+    const basics = { config, db, clock, log };
+    const ctx: Context = {
+      ...basics,
+      ...choosePorts(basics),
+      jobs,
+      sweeps: background.flatMap((part) => part.sweeps),
+      stopping: stopping.signal,
+      broadcasts,
+    };
+    const beginStopping = (): void => {
+      stopping.abort();
+    };
+    return { ctx, beginStopping, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

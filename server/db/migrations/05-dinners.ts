@@ -1,0 +1,42 @@
+export const dinners = `
+create table dishes (
+  id uuid primary key default gen_random_uuid(),
+  owner_id uuid not null references users,
+  name text not null,
+  description text not null,
+  photo_urls text[] not null,
+  allergens text[] not null,
+  tags text[] not null,
+  created_at timestamptz not null,
+  updated_at timestamptz not null
+);
+create index dishes_by_owner on dishes (owner_id, created_at, id);
+
+create table listings (
+  id uuid primary key default gen_random_uuid(),
+  dish_id uuid references dishes on delete set null,
+  cook_id uuid not null references users,
+  dish_snapshot jsonb not null,
+  portions_total integer not null,
+  portions_left integer not null check (portions_left between 0 and portions_total),
+  price_per_portion_minor integer not null,
+  currency text not null,
+  pickup_start timestamptz not null,
+  pickup_end timestamptz not null check (pickup_end > pickup_start),
+  time_zone text not null,
+  note text,
+  audience text not null check (audience in ('everyone', 'followed')),
+  status text not null check (status in ('open', 'sold_out', 'closed', 'cancelled')),
+  lat double precision not null,
+  lng double precision not null,
+  pos cube not null,
+  area_label text not null,
+  address_line text,
+  address_lat double precision,
+  address_lng double precision,
+  created_at timestamptz not null
+);
+create index listings_open_by_pos on listings using gist (pos) where status = 'open';
+create index listings_open_by_cook on listings (cook_id) where status = 'open';
+create index listings_by_cook on listings (cook_id, created_at, id);
+`;

@@ -1,0 +1,54 @@
+import type { ColumnType, Generated } from 'kysely';
+import type { Allergen } from '#domain/allergens';
+import type { OptionalNoticeKind } from '#domain/notices';
+
+export interface UserTable {
+  id: Generated<string>;
+  email: string | null;
+  displayName: Generated<string>;
+  /** The name without case or accents; null until the user has chosen one. */
+  searchName: string | null;
+  photoUrl: string | null;
+  bio: string | null;
+  areaLat: number | null;
+  areaLng: number | null;
+  areaLabel: string | null;
+  /** The snapped area, which is all that other users' queries may measure. */
+  areaPos: ColumnType<unknown, string | null | undefined, string | null>;
+  radiusKm: Generated<number>;
+  cookDeclaredAt: Date | null;
+  avoidAllergens: Generated<Allergen[]>;
+  mutedNotices: Generated<OptionalNoticeKind[]>;
+  isSample: Generated<boolean>;
+  createdAt: Date;
+  suspendedAt: Date | null;
+  deletedAt: Date | null;
+}
+
+export interface AddressTable {
+  userId: string;
+  line: string;
+  lat: number;
+  lng: number;
+  areaLabel: string;
+  timeZone: string;
+  country: string;
+  currency: string;
+}
+
+export interface SessionTable {
+  id: Generated<string>;
+  tokenHash: string;
+  userId: string;
+  pushToken: string | null;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+export interface AccountTables {
+  users: UserTable;
+  addresses: AddressTable;
+  sessions: SessionTable;
+  rateLimits: { key: string; used: number; resetsAt: Date };
+  installation: { mode: 'demo' | 'live'; clockOffsetMs: Generated<number> };
+}

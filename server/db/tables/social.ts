@@ -1,0 +1,42 @@
+import type { Generated } from 'kysely';
+import type { NoticeKind } from '#domain/notices';
+import type { Json } from './columns.ts';
+
+export interface NoticeTable {
+  id: Generated<string>;
+  userId: string;
+  /** Who it is from or about, so that a block or a deletion can remove it. */
+  actorId: string | null;
+  kind: NoticeKind;
+  title: string;
+  body: string;
+  link: string;
+  createdAt: Date;
+  readAt: Date | null;
+}
+
+export type ReportKind = 'report' | 'problem' | 'dispute' | 'cancellations' | 'money_job';
+
+/** The moderation inbox. */
+export interface ReportTable {
+  id: Generated<string>;
+  kind: ReportKind;
+  /** Null when the server itself raised it. */
+  reporterId: string | null;
+  /** The user whom it is about. */
+  subjectId: string | null;
+  targetType: string;
+  targetId: string;
+  reason: string;
+  /** What was reported, as it was then. */
+  copy: Json<Record<string, unknown>>;
+  createdAt: Date;
+  resolvedAt: Date | null;
+}
+
+export interface SocialTables {
+  follows: { followerId: string; followeeId: string; createdAt: Date };
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  notices: NoticeTable;
+  reports: ReportTable;
+}

@@ -1,0 +1,57 @@
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { MAX_JSON_BYTES } from '#domain/limits';
+import type { Context } from './common/context.ts';
+import { replyWithError } from './common/error-replies.ts';
+import { createRouter } from './common/routing.ts';
+import { serveApp } from './common/serve-app.ts';
+import { allRoutes } from './routes/all.ts';
+
+export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  useContractSchemas(app);
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Home Dinner Sharing', version: '1' },
+      components: {
+        securitySchemes: {
+          session: { type: 'http', scheme: 'bearer' },
+          operator: { type: 'http', scheme: 'bearer' },
+        },
+      },
+    },
+  });
+  const route = createRouter(app, ctx);
+  for (const routes of allRoutes) routes(route, ctx);
+  await serveApp(app);
+  return app;
+}
+
+function useContractSchemas(app: FastifyInstance): void {
+  // Many clients declare JSON on a call that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (req, text, done) => {
+    if (text === '') done(null, undefined);
+    else void parseJson(req, text, done);
+  });
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error: Object.assign(error, { statusCode: 400 }) } : { value: data };
+  });
+  // Parsing a reply drops whatever the contract does not name, so a stray column cannot leak.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+  });
+}

@@ -1,0 +1,3 @@
+import type { Routes } from '../common/routing.ts';
+
+export const listingRoutes: Routes = () => undefined;

@@ -1,0 +1,17 @@
+import type { Routes } from '../common/routing.ts';
+import { checkDatabase } from '../services/system/check-database.ts';
+import { describeApp } from '../services/system/describe-app.ts';
+import { moveClock } from '../services/system/move-clock.ts';
+
+export const systemRoutes: Routes = (route, ctx) => {
+  route('GET /health', async () => {
+    await checkDatabase(ctx);
+    return { status: 'ok' as const };
+  });
+  route('GET /health/live', () => ({ status: 'ok' as const }));
+  route('GET /config', () => describeApp(ctx));
+  route('GET /openapi.json', ({ request }) => ({ ...request.server.swagger() }));
+  route('POST /demo/clock', async ({ body }) => ({
+    now: (await moveClock(ctx, body.now)).toISOString(),
+  }));
+};

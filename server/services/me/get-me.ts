@@ -1,0 +1,47 @@
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { User } from '#domain/api/me';
+import { notFound } from '../../common/errors.ts';
+import type { Db } from '../../db/schema.ts';
+
+export async function getMe(db: Db, userId: string): Promise<User> {
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('addresses')
+        .select(({ ref }) =>
+          jsonBuildObject({
+            line: ref('line'),
+            lat: ref('lat'),
+            lng: ref('lng'),
+            areaLabel: ref('addresses.areaLabel'),
+            timeZone: ref('timeZone'),
+            country: ref('country'),
+            currency: ref('currency'),
+          }).as('address'),
+        )
+        .whereRef('addresses.userId', '=', 'users.id')
+        .as('address'),
+    )
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(notFound);
+  return {
+    id: row.id,
+    email: row.email ?? '',
+    displayName: row.displayName,
+    photoUrl: row.photoUrl,
+    bio: row.bio,
+    isSample: row.isSample,
+    isSetUp: row.searchName !== null && row.areaLat !== null,
+    areaLat: row.areaLat,
+    areaLng: row.areaLng,
+    areaLabel: row.areaLabel,
+    radiusKm: row.radiusKm,
+    cookDeclaration: row.cookDeclaredAt !== null,
+    address: row.address,
+    avoidAllergens: row.avoidAllergens,
+    mutedNotices: row.mutedNotices,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,21 @@
+import type { Address, AddressInput } from '#domain/api/me';
+import { snapToGrid } from '#domain/geo';
+import type { Context } from '../../common/context.ts';
+import { localeAt } from '../places/locale-at.ts';
+
+export async function setAddress(
+  ctx: Context,
+  userId: string,
+  input: AddressInput,
+): Promise<Address> {
+  const locale = localeAt(input);
+  // The label is public, so it too comes from the snapped point.
+  const { areaLabel } = await ctx.geocoder.reverse(snapToGrid(input));
+  const address = { ...input, ...locale, areaLabel };
+  await ctx.db
+    .insertInto('addresses')
+    .values({ userId, ...address })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(address))
+    .execute();
+  return address;
+}

@@ -1,0 +1,18 @@
+import type { User } from '#domain/api/me';
+import { type Point, snapToGrid } from '#domain/geo';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { toCube } from '../../db/cube.ts';
+import { getMe } from './get-me.ts';
+
+export async function setArea(ctx: Context, userId: string, point: Point): Promise<User> {
+  const snapped = snapToGrid(point);
+  const { areaLabel } = await ctx.geocoder.reverse(snapped);
+  await ctx.db
+    .updateTable('users')
+    .set({ areaLat: point.lat, areaLng: point.lng, areaLabel, areaPos: toCube(snapped) })
+    .where('id', '=', userId)
+    .execute();
+  await publish(ctx.db, changed('me', userId));
+  return getMe(ctx.db, userId);
+}

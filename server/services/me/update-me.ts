@@ -1,0 +1,29 @@
+import type { User, UserChanges } from '#domain/api/me';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { searchable } from '../people/searchable.ts';
+import { requireOwnPhotos } from '../photos/require-own-photos.ts';
+import { getMe } from './get-me.ts';
+
+export function updateMe(ctx: Context, userId: string, changes: UserChanges): Promise<User> {
+  const { cookDeclaration, ...columns } = changes;
+  return ctx.db.transaction().execute(async (trx) => {
+    await requireOwnPhotos(trx, [changes.photoUrl], { ownerId: userId, field: 'photoUrl' });
+    if (Object.keys(changes).length > 0) {
+      await trx
+        .updateTable('users')
+        .set({
+          ...columns,
+          ...(changes.bio === '' && { bio: null }),
+          ...(changes.displayName && { searchName: searchable(changes.displayName) }),
+          ...(cookDeclaration !== undefined && {
+            cookDeclaredAt: cookDeclaration ? ctx.clock.now() : null,
+          }),
+        })
+        .where('id', '=', userId)
+        .execute();
+      await publish(trx, changed('me', userId));
+    }
+    return getMe(trx, userId);
+  });
+}

@@ -1,0 +1,41 @@
+import type { AddressInfo } from 'node:net';
+import { keepWorking } from './common/background.ts';
+import type { Config } from './common/config.ts';
+import type { Context } from './common/context.ts';
+import { openContext } from './context.ts';
+import { createHttpServer } from './http.ts';
+import { prepareSamples } from './services/demo/prepare-samples.ts';
+
+export interface RunningServer {
+  url: string;
+  ctx: Context;
+  /** Finishes the requests and jobs in hand, then closes everything. */
+  stop: () => Promise<void>;
+}
+
+/** Without `background`, jobs and sweeps run only when asked, which makes tests repeatable. */
+export async function startServer(
+  config: Config,
+  { background = true } = {},
+): Promise<RunningServer> {
+  const { ctx, beginStopping, close } = await openContext(config);
+  try {
+    if (config.SAMPLE_DATA) await prepareSamples(ctx);
+    const http = await createHttpServer(ctx);
+    await http.listen({ host: config.HOST, port: config.PORT });
+    const working = background ? keepWorking(ctx) : undefined;
+    const { port } = http.server.address() as AddressInfo;
+    return {
+      url: `http://${config.HOST === '::1' ? '[::1]' : config.HOST}:${port}`,
+      ctx,
+      async stop() {
+        beginStopping();
+        await Promise.all([http.close(), working]);
+        await close();
+      },
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

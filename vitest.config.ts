@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+const onDatabase = (name: string, include: string[]) => ({
+  test: {
+    name,
+    include,
+    globalSetup: 'server/test/support/global-setup.ts',
+    // Each file starts a server of its own, so files can share the modules already loaded.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 10_000 } },
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{domain,scripts,server/test/unit}/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      { test: { name: 'app', include: ['src/**/*.spec.ts'], environment: 'jsdom' } },
+      onDatabase('pglite', ['server/test/{api,pglite}/**/*.test.ts']),
+      onDatabase('postgres', ['server/test/{api,postgres}/**/*.test.ts']),
+    ],
+  },
+});
