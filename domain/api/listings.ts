@@ -77,6 +77,9 @@ export const listingInput = z.object({
   pickupEnd: instantInput,
   note: paragraphs(TEXT_LIMITS.listingNote).nullish(),
   audience: z.enum(AUDIENCES).default('everyone'),
+  requestId: id
+    .optional()
+    .meta({ description: 'Any UUID. Repeating a call with the same one gives the same dinner' }),
 });
 export type ListingInput = z.output<typeof listingInput>;
 

@@ -1,3 +1,18 @@
 import type { Routes } from '../common/routing.ts';
+import { changePortions } from '../services/listings/change-portions.ts';
+import { getFeed } from '../services/listings/get-feed.ts';
+import { getListing } from '../services/listings/get-listing.ts';
+import { listCooksListings } from '../services/listings/list-cooks-listings.ts';
+import { postListing } from '../services/listings/post-listing.ts';
 
-export const listingRoutes: Routes = () => undefined;
+export const listingRoutes: Routes = (route, ctx) => {
+  route('GET /listings', ({ userId, query }) => getFeed(ctx, userId, query));
+  route('POST /listings', ({ userId, body }) => postListing(ctx, userId, body));
+  route('GET /listings/:id', ({ userId, params }) => getListing(ctx.db, userId, params.id));
+  route('PATCH /listings/:id', ({ userId, params, body }) =>
+    changePortions(ctx, userId, params.id, body.portionsTotal),
+  );
+  route('GET /users/:id/listings', ({ userId, params, query }) =>
+    listCooksListings(ctx, userId, params.id, query),
+  );
+};

@@ -34,9 +34,15 @@ create table listings (
   address_line text,
   address_lat double precision,
   address_lng double precision,
+  request_id uuid,
+  followers_told_at timestamptz,
   created_at timestamptz not null
 );
 create index listings_open_by_pos on listings using gist (pos) where status = 'open';
 create index listings_open_by_cook on listings (cook_id) where status = 'open';
+create index listings_live_by_end on listings (pickup_end) where status in ('open', 'sold_out');
 create index listings_by_cook on listings (cook_id, created_at, id);
+create index listings_by_dish on listings (dish_id, created_at);
+create unique index listings_by_request on listings (cook_id, request_id)
+  where request_id is not null;
 `;

@@ -41,6 +41,8 @@ export interface ListingTable {
   addressLine: string | null;
   addressLat: number | null;
   addressLng: number | null;
+  requestId: string | null;
+  followersToldAt: Date | null;
   createdAt: Date;
 }
 

@@ -1,0 +1,17 @@
+import type { Dish } from '#domain/api/dishes';
+import type { Page, PageQuery } from '#domain/api/fields';
+import { pageByTime } from '../../common/paging.ts';
+import type { Db } from '../../db/schema.ts';
+import { requireVisibleCook } from '../listings/require-visible-cook.ts';
+import { toDish } from './dish.ts';
+
+export async function listCooksDishes(
+  db: Db,
+  viewerId: string,
+  cookId: string,
+  page: PageQuery,
+): Promise<Page<Dish>> {
+  await requireVisibleCook(db, viewerId, cookId);
+  const dishes = db.selectFrom('dishes').selectAll().where('ownerId', '=', cookId);
+  return pageByTime(dishes, page, { time: 'createdAt', id: 'id' }, toDish);
+}

@@ -1,0 +1,16 @@
+import type { DinnerCard, DinnerSummary } from '#domain/api/listings';
+import { haversineKm, type Point } from '#domain/geo';
+
+export interface CardRow extends Point {
+  summary: DinnerSummary;
+  isFollowed: boolean;
+}
+
+export function shownDistanceKm(viewer: Point, snapped: Point): number {
+  return Math.round(haversineKm(viewer, snapped) * 100) / 100;
+}
+
+export function toCard(row: CardRow, viewer: Point): DinnerCard {
+  const { summary, lat, lng, isFollowed } = row;
+  return Object.assign(summary, { lat, lng, isFollowed, distanceKm: shownDistanceKm(viewer, row) });
+}

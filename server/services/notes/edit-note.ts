@@ -1,0 +1,31 @@
+import type { NoteInput, WarmNote } from '#domain/api/notes';
+import { canEditNote } from '#domain/warm-notes';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import { lockAuthor } from '../listings/lock-author.ts';
+import { requireVisibleCook } from '../listings/require-visible-cook.ts';
+import { requireOwnPhotos } from '../photos/require-own-photos.ts';
+import { getOwnNote } from './read-notes.ts';
+
+export function editNote(
+  ctx: Context,
+  authorId: string,
+  reservationId: string,
+  { text, hearts = null, photoUrl = null }: NoteInput,
+): Promise<WarmNote> {
+  return ctx.db.transaction().execute(async (trx) => {
+    await lockAuthor(trx, authorId);
+    const note = await getOwnNote(trx, authorId, reservationId);
+    await requireVisibleCook(trx, authorId, note.cookId);
+    if (!canEditNote(new Date(note.createdAt), ctx.clock.now())) throw new AppError('note_closed');
+    await requireOwnPhotos(trx, [photoUrl], { ownerId: authorId, field: 'photoUrl' });
+    await trx
+      .updateTable('warmNotes')
+      .set({ text, hearts, photoUrl })
+      .where('id', '=', note.id)
+      .execute();
+    await publish(trx, changed('reservations', authorId, note.cookId));
+    return { ...note, text, hearts, photoUrl };
+  });
+}

@@ -1,0 +1,53 @@
+import type { NoteInput, WarmNote } from '#domain/api/notes';
+import { links } from '#domain/links';
+import { firstName } from '#domain/text';
+import { canWriteNote } from '#domain/warm-notes';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { AppError, notFound } from '../../common/errors.ts';
+import { lockAuthor } from '../listings/lock-author.ts';
+import { requireVisibleCook } from '../listings/require-visible-cook.ts';
+import { notify } from '../notices/notify.ts';
+import { requireOwnPhotos } from '../photos/require-own-photos.ts';
+import { getOwnNote } from './read-notes.ts';
+
+export function writeNote(
+  ctx: Context,
+  authorId: string,
+  reservationId: string,
+  input: NoteInput,
+): Promise<WarmNote> {
+  return ctx.db.transaction().execute(async (trx) => {
+    await lockAuthor(trx, authorId);
+    const { cookId, status, pickedUpAt } = await trx
+      .selectFrom('reservations')
+      .select(['cookId', 'status', 'pickedUpAt'])
+      .where('id', '=', reservationId)
+      .where('dinerId', '=', authorId)
+      .executeTakeFirstOrThrow(notFound);
+    await requireVisibleCook(trx, authorId, cookId);
+    const now = ctx.clock.now();
+    if (status !== 'picked_up' || !pickedUpAt) {
+      throw new AppError('conflict', 'You can leave a note only for a dinner that you picked up.');
+    }
+    if (!canWriteNote(pickedUpAt, now)) throw new AppError('note_closed');
+    await requireOwnPhotos(trx, [input.photoUrl], { ownerId: authorId, field: 'photoUrl' });
+
+    await trx
+      .insertInto('warmNotes')
+      .values({ ...input, reservationId, authorId, cookId, createdAt: now })
+      .onConflict((conflict) => conflict.column('reservationId').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new AppError('note_exists'));
+    const note = await getOwnNote(trx, authorId, reservationId);
+    await notify(ctx, trx, [cookId], {
+      kind: 'note',
+      actorId: authorId,
+      title: `${firstName(note.author?.displayName ?? 'A neighbour')} left you a warm note`,
+      body: `About your ${note.dishName}.`,
+      link: links.notes,
+    });
+    await publish(trx, changed('reservations', authorId, cookId));
+    return note;
+  });
+}
