@@ -2,6 +2,7 @@ import type { Address, AddressInput } from '#domain/api/me';
 import { snapToGrid } from '#domain/geo';
 import type { Context } from '../../common/context.ts';
 import { localeAt } from '../places/locale-at.ts';
+import { namePlace } from '../places/name-place.ts';
 
 export async function setAddress(
   ctx: Context,
@@ -10,7 +11,7 @@ export async function setAddress(
 ): Promise<Address> {
   const locale = localeAt(input);
   // The label is public, so it too comes from the snapped point.
-  const { areaLabel } = await ctx.geocoder.reverse(snapToGrid(input));
+  const { areaLabel } = await namePlace(ctx, userId, snapToGrid(input));
   const address = { ...input, ...locale, areaLabel };
   await ctx.db
     .insertInto('addresses')

@@ -3,11 +3,12 @@ import { type Point, snapToGrid } from '#domain/geo';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import { toCube } from '../../db/cube.ts';
+import { namePlace } from '../places/name-place.ts';
 import { getMe } from './get-me.ts';
 
 export async function setArea(ctx: Context, userId: string, point: Point): Promise<User> {
   const snapped = snapToGrid(point);
-  const { areaLabel } = await ctx.geocoder.reverse(snapped);
+  const { areaLabel } = await namePlace(ctx, userId, snapped);
   await ctx.db
     .updateTable('users')
     .set({ areaLat: point.lat, areaLng: point.lng, areaLabel, areaPos: toCube(snapped) })

@@ -24,6 +24,8 @@ export async function requireOwnPhotos(
     .where('id', 'in', ids)
     .where('ownerId', '=', ownerId)
     .where('sharedWith', 'is not distinct from', sharedWith ?? null)
+    // Keeps the sweep for orphans off them until the caller's transaction has put them to use.
+    .forKeyShare()
     .execute();
   if (photos.length < new Set(ids).size) throw invalidField(field, 'Upload the photo again.');
 }

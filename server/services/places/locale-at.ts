@@ -12,9 +12,18 @@ export interface Locale {
 
 const currencies: Partial<Record<string, string>> = countryToCurrency;
 
-export function localeAt({ lat, lng }: Point): Locale {
-  const country = iso1A2Code([lng, lat], { level: 'territory' });
+/** Borders here reach well out to sea, so a home on a shore or a boat has a country too. */
+export function findLocale({ lat, lng }: Point): Locale | undefined {
+  // Some territories, such as Ceuta, are listed only under their country.
+  const country = (['territory', 'country'] as const)
+    .map((level) => iso1A2Code([lng, lat], { level }))
+    .find((code) => code && currencies[code]);
   const currency = country && currencies[country];
-  if (!country || !currency) throw invalidField('lat', 'That point is not on land. Move the pin.');
-  return { timeZone: timeZoneAt(lat, lng), country, currency };
+  return country && currency ? { timeZone: timeZoneAt(lat, lng), country, currency } : undefined;
+}
+
+export function localeAt(point: Point): Locale {
+  const locale = findLocale(point);
+  if (!locale) throw invalidField('lat', "We can't tell which country that is in. Move the pin.");
+  return locale;
 }

@@ -1,0 +1,45 @@
+import type { Place } from '#domain/api/places';
+import { haversineKm, type Point } from '#domain/geo';
+import type { Geocoder } from '../../../interfaces/geocoder.ts';
+import { countryNames, findTowns } from './find-towns.ts';
+import { loadTowns, type Town } from './towns.ts';
+
+const VILLAGE_RADIUS_KM = 1.5;
+const PEOPLE_PER_SQUARE_KM = 3000;
+const NEAR_WITHIN_KM = 100;
+
+/** Knows the world's towns and no streets, so every match is an `area`. */
+export function createTownGeocoder(): Geocoder {
+  return {
+    async search(address) {
+      const places = findTowns(await loadTowns(), address).map((town) => toPlace(town, town));
+      return places.filter(
+        (place, index) => places.findIndex((it) => it.description === place.description) === index,
+      );
+    },
+
+    async reverse(point) {
+      const nearby = (await loadTowns()).near(point, 30);
+      const around = nearby.find((town) => haversineKm(point, town) <= radiusKm(town));
+      if (around) return toPlace(around, point);
+      const [nearest] = nearby;
+      if (!nearest || haversineKm(point, nearest) > NEAR_WITHIN_KM) return undefined;
+      return toPlace({ ...nearest, name: `Near ${nearest.name}` }, point);
+    },
+
+    async probe() {
+      await loadTowns();
+    },
+  };
+}
+
+function radiusKm({ population = 0 }: Town): number {
+  return Math.max(VILLAGE_RADIUS_KM, Math.sqrt(population / PEOPLE_PER_SQUARE_KM / Math.PI));
+}
+
+function toPlace({ name, county, region, country, population }: Town, { lat, lng }: Point): Place {
+  // One region can have two villages of a name, which only their counties tell apart.
+  const names = [name, population ? '' : county, region, countryNames.of(country)];
+  const description = [...new Set(names)].filter(Boolean).join(', ');
+  return { lat, lng, description, areaLabel: name, precision: 'area' };
+}

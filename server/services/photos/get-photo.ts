@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import type { Context } from '../../common/context.ts';
+import { notFound } from '../../common/errors.ts';
+import { notBlocked } from '../people/visibility.ts';
+import { LARGEST_WIDTH, photoFileName, storeFailed } from './photo-files.ts';
+
+export async function getPhoto(
+  ctx: Context,
+  viewerId: string | undefined,
+  id: string,
+  width: number = LARGEST_WIDTH,
+): Promise<{ webp: Buffer; isPublic: boolean }> {
+  const { ownerId, sharedWith, isOpen } = await ctx.db
+    .selectFrom('photos')
+    .select(['ownerId', 'sharedWith'])
+    .select(notBlocked(sql.ref('ownerId'), sql.ref('sharedWith')).as('isOpen'))
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const isPublic = sharedWith === null;
+  const isInChat = isOpen && (viewerId === ownerId || viewerId === sharedWith);
+  if (!isPublic && !isInChat) throw notFound();
+  const webp = await ctx.photoStore
+    .get(photoFileName(id, width))
+    .catch((error: unknown) => storeFailed(ctx, error));
+  if (!webp) throw notFound();
+  return { webp, isPublic };
+}
