@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { TEXT_LIMITS } from '../limits.ts';
+import { MAX_JSON_BYTES, PAGE_SIZE, TEXT_LIMITS } from '../limits.ts';
 import type { Endpoints } from './endpoint.ts';
 import {
   byUserId,
@@ -38,6 +38,9 @@ export const messageInput = z
   });
 export type MessageInput = z.output<typeof messageInput>;
 
+const chatCredentials = z.object({ userId: z.string(), userSig: z.string() });
+export type ChatCredentials = z.output<typeof chatCredentials>;
+
 export const chatEndpoints = {
   'GET /conversations': {
     summary: 'Your conversations in the built-in chat, latest first',
@@ -59,6 +62,21 @@ export const chatEndpoints = {
   'POST /conversations/:userId/read': { summary: 'Mark a conversation read', params: byUserId },
   'POST /chat/credentials': {
     summary: 'A UserSig for Tencent Cloud Chat',
-    output: z.object({ userId: z.string(), userSig: z.string() }),
+    output: chatCredentials,
+  },
+  'PUT /chat/recipients/:userId': {
+    summary: 'Check that someone can be messaged, and make sure that Tencent knows them',
+    params: byUserId,
+  },
+  'POST /chat/people': {
+    summary: "The people behind Tencent's conversations, without those whom you may not see",
+    body: z.object({ userIds: z.array(id).max(PAGE_SIZE.max) }),
+    output: pageOf(person),
+  },
+  'POST /webhooks/chat': {
+    summary: "Tencent's signed before-send and after-send callbacks",
+    access: 'public',
+    body: { maxBytes: MAX_JSON_BYTES },
+    output: z.object({ ActionStatus: z.literal('OK'), ErrorCode: z.int(), ErrorInfo: z.string() }),
   },
 } satisfies Endpoints;
