@@ -13,3 +13,7 @@ export type OptionalNoticeKind = (typeof OPTIONAL_NOTICE_KINDS)[number];
 /** Notices about health, money and one's account always arrive. */
 export const NOTICE_KINDS = [...OPTIONAL_NOTICE_KINDS, 'allergen', 'money', 'account'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+export function isOptional(kind: NoticeKind): kind is OptionalNoticeKind {
+  return OPTIONAL_NOTICE_KINDS.some((optional) => optional === kind);
+}

@@ -1,3 +1,12 @@
 import type { Routes } from '../common/routing.ts';
+import { countBadges } from '../services/notices/count-badges.ts';
+import { setPushToken } from '../services/notices/devices.ts';
+import { listNotices } from '../services/notices/list-notices.ts';
+import { markNoticesRead } from '../services/notices/mark-notices-read.ts';
 
-export const noticeRoutes: Routes = () => undefined;
+export const noticeRoutes: Routes = (route, ctx) => {
+  route('GET /notices', ({ userId, query }) => listNotices(ctx, userId, query));
+  route('GET /badges', ({ userId }) => countBadges(ctx, userId));
+  route('POST /notices/read', ({ userId, body }) => markNoticesRead(ctx, userId, body.kinds));
+  route('PUT /session/push-token', ({ session, body }) => setPushToken(ctx, session, body.token));
+};

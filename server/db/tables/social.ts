@@ -1,8 +1,10 @@
 import type { Generated } from 'kysely';
+import type { ModerationAction, ReportKind } from '#domain/moderation';
 import type { NoticeKind } from '#domain/notices';
 import type { Json } from './columns.ts';
 
 export interface NoticeTable {
+  /** Shared by everyone who got the same notice, so that one broadcast serves many of them. */
   id: Generated<string>;
   userId: string;
   /** Who it is from or about, so that a block or a deletion can remove it. */
@@ -14,8 +16,6 @@ export interface NoticeTable {
   createdAt: Date;
   readAt: Date | null;
 }
-
-export type ReportKind = 'report' | 'problem' | 'dispute' | 'cancellations' | 'money_job';
 
 /** The moderation inbox. */
 export interface ReportTable {
@@ -30,8 +30,21 @@ export interface ReportTable {
   reason: string;
   /** What was reported, as it was then. */
   copy: Json<Record<string, unknown>>;
+  /** The photos in the copy, which are kept for as long as it is. */
+  photoUrls: Generated<string[]>;
   createdAt: Date;
   resolvedAt: Date | null;
+}
+
+export interface ModerationActionTable {
+  id: Generated<string>;
+  action: ModerationAction;
+  targetType: string;
+  targetId: string;
+  reportId: string | null;
+  operator: string;
+  note: string;
+  createdAt: Date;
 }
 
 export interface SocialTables {
@@ -39,4 +52,5 @@ export interface SocialTables {
   blocks: { blockerId: string; blockedId: string; createdAt: Date };
   notices: NoticeTable;
   reports: ReportTable;
+  moderationActions: ModerationActionTable;
 }

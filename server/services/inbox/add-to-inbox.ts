@@ -1,6 +1,6 @@
+import type { ReportKind } from '#domain/moderation';
 import type { Context } from '../../common/context.ts';
 import type { Db } from '../../db/schema.ts';
-import type { ReportKind } from '../../db/tables/social.ts';
 
 export interface InboxItem {
   kind: ReportKind;
@@ -11,6 +11,7 @@ export interface InboxItem {
   targetId: string;
   reason: string;
   copy?: Record<string, unknown>;
+  photoUrls?: string[];
 }
 
 /** Puts something before the operator, and returns the report's id. */

@@ -1,13 +1,17 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
-type UserId = string | Expression<string | null>;
+/** A value, or a column given as `sql.ref('…')`. */
+export type UserId = string | Expression<string | null>;
 
-/** True unless either of the two has blocked the other. Give a column as `sql.ref('…')`. */
+/** The ids of everyone whom a user has blocked or been blocked by, as a subquery. */
+export function blockedWith(user: UserId): RawBuilder<string> {
+  return sql`(select blocked_id from blocks where blocker_id = ${user}
+    union all select blocker_id from blocks where blocked_id = ${user})`;
+}
+
+/** True unless either has blocked the other. It is read once a query when `one` is a value. */
 export function notBlocked(one: UserId, other: UserId): RawBuilder<boolean> {
-  return sql`not exists (
-    select from blocks
-    where (blocker_id = ${one} and blocked_id = ${other})
-       or (blocker_id = ${other} and blocked_id = ${one}))`;
+  return sql`((${other}::uuid in ${blockedWith(one)}) is not true)`;
 }
 
 export function follows(follower: UserId, followee: UserId): RawBuilder<boolean> {
@@ -16,7 +20,7 @@ export function follows(follower: UserId, followee: UserId): RawBuilder<boolean>
 }
 
 /** Whether the viewer may see the user in the row of `table`, which is `users` or its alias. */
-export function isVisibleUser(viewerId: string, table = 'users'): RawBuilder<boolean> {
+export function isVisibleUser(viewerId: UserId, table = 'users'): RawBuilder<boolean> {
   const column = (name: string): RawBuilder<string> => sql.ref(`${table}.${name}`);
   return sql`(${column('deletedAt')} is null and ${column('suspendedAt')} is null
     and ${notBlocked(viewerId, column('id'))})`;

@@ -1,0 +1,23 @@
+import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Message } from '#domain/api/chat';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import type { MessageTable } from '../../db/tables/chat.ts';
+
+export function toMessage(row: Selectable<MessageTable>): Message {
+  const { id, clientId, senderId, text, photoUrl, sentAt } = row;
+  return { id, clientId, senderId, text, photoUrl, sentAt: sentAt.toISOString() };
+}
+
+/** Messages in either direction, written as the index on a pair is. */
+export function isBetween(one: string, other: string): RawBuilder<boolean> {
+  const [first, second] = [one, other].sort();
+  return sql`least(sender_id, recipient_id) = ${first}
+    and greatest(sender_id, recipient_id) = ${second}`;
+}
+
+/** A message stored here while the recipient's app listens to a vendor would never be read. */
+export function requireBuiltInChat({ chat }: Context): void {
+  if (chat.isBuiltIn) return;
+  throw new AppError('conflict', 'Messages now go through another service. Reopen the app.');
+}

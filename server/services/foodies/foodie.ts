@@ -1,0 +1,21 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Foodie } from '#domain/api/people';
+import type { Db, Tables } from '../../db/schema.ts';
+import { follows, isVisibleUser } from '../people/visibility.ts';
+
+export type FoodieQuery = SelectQueryBuilder<Tables, 'users', Foodie>;
+
+/** Everyone whom the viewer may see. */
+export function selectFoodies(db: Db, viewerId: string): FoodieQuery {
+  const id = sql.ref<string>('users.id');
+  return db
+    .selectFrom('users')
+    .select(['users.id', 'displayName', 'photoUrl', 'isSample', 'bio', 'areaLabel'])
+    .select([follows(viewerId, id).as('isFollowed'), follows(id, viewerId).as('followsYou')])
+    .where(isVisibleUser(viewerId));
+}
+
+export function toFoodie(row: Foodie): Foodie {
+  const { id, displayName, photoUrl, isSample, bio, areaLabel, isFollowed, followsYou } = row;
+  return { id, displayName, photoUrl, isSample, bio, areaLabel, isFollowed, followsYou };
+}

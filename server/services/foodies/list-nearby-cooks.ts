@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { id, type Page, type PageQuery } from '#domain/api/fields';
+import type { Foodie } from '#domain/api/people';
+import { chordKm, snapToGrid } from '#domain/geo';
+import type { Context } from '../../common/context.ts';
+import { decodeCursor, toPage } from '../../common/paging.ts';
+import { toCube } from '../../db/cube.ts';
+import { follows } from '../people/visibility.ts';
+import { selectFoodies, toFoodie } from './foodie.ts';
+
+const position = z.tuple([z.number(), id]);
+
+/** Nearest first, measured between snapped areas, so that the order gives no home away. */
+export async function listNearbyCooks(
+  ctx: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Foodie>> {
+  const last = cursor ? decodeCursor(cursor, position) : undefined;
+  const { areaLat, areaLng, radiusKm } = await ctx.db
+    .selectFrom('users')
+    .select(['areaLat', 'areaLng', 'radiusKm'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (areaLat === null || areaLng === null) return { items: [], nextCursor: null };
+
+  const here = toCube(snapToGrid({ lat: areaLat, lng: areaLng }));
+  const chord = sql<number>`(users.area_pos <-> ${here}::cube)`;
+  const nearest = await selectFoodies(ctx.db, userId)
+    .select(chord.as('chord'))
+    .where('cookDeclaredAt', 'is not', null)
+    .where('areaPos', 'is not', null)
+    .where('searchName', 'is not', null)
+    .where('users.id', '<>', userId)
+    .where(sql<boolean>`not ${follows(userId, sql.ref('users.id'))}`)
+    .$if(last !== undefined, (query) =>
+      query.where(sql<boolean>`(${chord}, users.id) > (${last?.[0]}, ${last?.[1]})`),
+    )
+    .orderBy(chord)
+    .orderBy('users.id')
+    .limit(limit + 1)
+    .execute();
+  // Tested here, or the index would be read to its end whenever few cooks are within the radius.
+  const rows = nearest.filter((row) => row.chord <= chordKm(radiusKm));
+  return toPage(rows, limit, toFoodie, (row) => [row.chord, row.id]);
+}

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import type { Context } from '../../common/context.ts';
+import type { Session } from '../../common/sessions.ts';
+import type { Db } from '../../db/schema.ts';
+import type { PushMessage } from '../../interfaces/push.ts';
+import { shorten } from './shorten.ts';
+
+/** With the queue's growing pauses, a push outlasts an outage of some hours. */
+export const PUSH_RETRIES = 12;
+
+/** A token names a device, so it leaves whoever used that device before. */
+export async function setPushToken(ctx: Context, session: Session, token: string): Promise<void> {
+  await ctx.db.transaction().execute(async (trx) => {
+    await sql`select pg_advisory_xact_lock(hashtext(${token}))`.execute(trx);
+    await dropToken(trx, token);
+    await trx
+      .updateTable('sessions')
+      .set({ pushToken: token })
+      .where('id', '=', session.id)
+      .execute();
+  });
+}
+
+/** The sessions of these users to which a push can go. */
+export async function sessionsToPush(ctx: Context, db: Db, userIds: string[]): Promise<string[]> {
+  if (!ctx.push.isEnabled) return [];
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where(sql<boolean>`user_id = any(${userIds}::uuid[])`)
+    .where('pushToken', 'is not', null)
+    .where('expiresAt', '>', ctx.clock.now())
+    .execute();
+  return sessions.map(({ id }) => id);
+}
+
+export async function pushToDevice(ctx: Context, message: PushMessage): Promise<void> {
+  const result = await ctx.push.send({ ...message, ...shorten(message) });
+  if (result === 'unregistered') await dropToken(ctx.db, message.token);
+}
+
+async function dropToken(db: Db, token: string): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ pushToken: null })
+    .where('pushToken', '=', token)
+    .execute();
+}

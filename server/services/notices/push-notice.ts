@@ -1,0 +1,44 @@
+import type { Notice } from '#domain/api/notices';
+import type { Job } from '../../common/background.ts';
+import type { Context } from '../../common/context.ts';
+import type { Db } from '../../db/schema.ts';
+import { PUSH_RETRIES, pushToDevice, sessionsToPush } from './devices.ts';
+
+/** Ids only: a push that has waited is dropped if its notice is read or gone, or its session is. */
+interface NoticePush {
+  noticeId: string;
+  sessionId: string;
+}
+
+export const noticePushJob: Job<NoticePush> = {
+  name: 'push-notice',
+  retries: PUSH_RETRIES,
+  async run(ctx, { noticeId, sessionId }) {
+    const push = await ctx.db
+      .selectFrom('sessions')
+      .innerJoin('notices', 'notices.userId', 'sessions.userId')
+      .select(['pushToken', 'kind', 'title', 'body', 'link'])
+      .where('sessions.id', '=', sessionId)
+      .where('notices.id', '=', noticeId)
+      .where('readAt', 'is', null)
+      .executeTakeFirst();
+    if (!push?.pushToken) return;
+    const { pushToken: token, kind, title, body, link } = push;
+    await pushToDevice(ctx, { token, title, body, data: { kind, link }, tag: noticeId });
+  },
+};
+
+/** A queue of its own, so that an allergen alert never waits behind thousands of followers. */
+export const newDinnerPushJob: Job<NoticePush> = { ...noticePushJob, name: 'push-new-dinner' };
+
+/** One job a device, so that trying again for one never repeats the push on another. */
+export async function pushNotice(
+  ctx: Context,
+  db: Db,
+  userIds: string[],
+  { id: noticeId, kind }: Pick<Notice, 'id' | 'kind'>,
+): Promise<void> {
+  const sessionIds = await sessionsToPush(ctx, db, userIds);
+  const job = kind === 'new_dinner' ? newDinnerPushJob : noticePushJob;
+  await ctx.jobs.enqueue(db, job, ...sessionIds.map((sessionId) => ({ noticeId, sessionId })));
+}
