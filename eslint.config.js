@@ -3,7 +3,7 @@ import angular from 'angular-eslint';
 import { defineConfig } from 'eslint/config';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.test.ts', '**/*.spec.ts', 'server/test/**', 'e2e/**'];
+const TESTS = ['**/*.test.ts', '**/*.spec.ts', 'server/test/**', 'e2e/**', 'src/testing/**'];
 const TOOL_CONFIGS = ['*.config.js', '{vitest,playwright}.config.ts', '.dependency-cruiser.js'];
 
 export default defineConfig(
@@ -40,7 +40,6 @@ export default defineConfig(
           message: 'Import one part, such as @ionic/angular/ion-content: the root adds 400 kB.',
           allowTypeImports: true,
         },
-        { name: 'ionicons', message: 'Use <app-icon>.' },
       ],
     },
   },

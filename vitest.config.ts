@@ -23,7 +23,10 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
-      { test: { name: 'app', include: ['src/**/*.spec.ts'], environment: 'jsdom' } },
+      {
+        define: { BUILD_API_URL: "''", BUILD_HAS_FIREBASE: 'true' },
+        test: { name: 'app', include: ['src/**/*.spec.ts'], environment: 'jsdom' },
+      },
       onDatabase('pglite', ['server/test/{api,pglite}/**/*.test.ts']),
       onDatabase('postgres', ['server/test/{api,postgres}/**/*.test.ts']),
     ],

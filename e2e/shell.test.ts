@@ -1,0 +1,29 @@
+import { aDiner } from '../server/test/support/scenarios.ts';
+import { expectAccessible } from './support/accessibility.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('the tabs lead to their screens, and Back closes a sheet without leaving', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await aDiner(server));
+  await page.getByRole('tab', { name: 'Foodies' }).tap();
+  await expect(page.getByRole('heading', { name: 'Foodies', level: 1 })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Demo: no real money' }).tap();
+  await expect(page.getByRole('dialog', { name: 'Demo controls' })).toBeVisible();
+  await expectAccessible(page);
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page).toHaveURL('/tabs/foodies');
+});
+
+test('the banner shows when the network is up and the server is not', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await aDiner(server));
+  await expect(page.getByRole('heading', { name: 'Tonight', level: 1 })).toBeVisible();
+  await server.kill();
+  await expect(page.getByText('You’re offline')).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import type { Client } from '../../server/test/support/client.ts';
+import { moveClock, TEST_START } from '../../server/test/support/scenarios.ts';
+import { spawnServer } from '../../server/test/support/server-process.ts';
+import { freshStorage } from '../../server/test/support/storage.ts';
+import { PHONE } from './phone.ts';
+import { signedInState } from './signed-in-state.ts';
+
+export { expect };
+
+interface Fixtures {
+  /** Extra settings for the server, such as a fake vendor's. */
+  settings: object;
+  server: Awaited<ReturnType<typeof spawnServer>>;
+  /** Opens a phone of its own at a path, signed in as that person, or as nobody. */
+  openAs: (person: Client | null, path?: string, options?: PhoneOptions) => Promise<Page>;
+}
+
+/** Playwright's context options, and a step to take before the app loads. */
+type PhoneOptions = Record<string, unknown> & { prepare?: (page: Page) => Promise<unknown> };
+
+/** Each test has the real server and database to itself, with the clock at `TEST_START`. */
+export const test = base.extend<Fixtures>({
+  settings: [{}, { option: true }],
+
+  server: async ({ settings }, use) => {
+    const storage = await freshStorage({ pgliteDir: process.env.PGLITE_TEMPLATE });
+    const server = await spawnServer({ SAMPLE_DATA: 'off', ...storage.settings, ...settings });
+    await moveClock(server, TEST_START);
+    await use(server);
+    await server.kill();
+    await storage.remove();
+    expect(server.output(), 'the server logged no fault').not.toContain('"level":50');
+  },
+
+  openAs: async ({ browser, server }, use) => {
+    const contexts = [];
+    const faults = [];
+    await use(async (person, path = '/', { prepare, ...options } = {}) => {
+      const context = await browser.newContext({
+        ...PHONE,
+        baseURL: server.url,
+        storageState: person ? await signedInState(person) : undefined,
+        ...options,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => faults.push(error.stack));
+      page.on('console', (message) => {
+        if (/^ERROR|Content Security Policy/.test(message.text())) faults.push(message.text());
+      });
+      await prepare?.(page);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    // Most tests block the service worker, so going offline can cut off code that is still loading.
+    const unexpected = faults.filter((fault) => !fault.includes('dynamically imported module'));
+    expect(unexpected, 'the app threw no error').toEqual([]);
+  },
+});

@@ -1,0 +1,22 @@
+import { devices } from '@playwright/test';
+import { findChromium } from '../../scripts/system-tools.ts';
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  // No name but loopback resolves, so neither the app nor Chromium itself can reach a real vendor.
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--disable-gpu',
+  ],
+};
+
+export const PHONE = {
+  userAgent: devices['Pixel 7'].userAgent,
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+  reducedMotion: 'reduce',
+  serviceWorkers: 'block',
+} as const;

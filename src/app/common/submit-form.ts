@@ -1,0 +1,30 @@
+import { type FieldTree, submit, type ValidationError } from '@angular/forms/signals';
+import { ApiError, messageOf } from './api-error';
+
+/**
+ * Validates a form and runs its action once. The server's message for an input goes beside that
+ * field; any other failure is returned, for the page to show, and leaves the form free to retry.
+ */
+export async function submitForm<Model extends object>(
+  form: FieldTree<Model>,
+  action: (value: Model) => Promise<unknown>,
+): Promise<string | undefined> {
+  const fields = form as unknown as Partial<Record<string, FieldTree<unknown>>>;
+  let failure: string | undefined;
+  await submit(form, async () => {
+    try {
+      await action(form().value() as Model);
+      return undefined;
+    } catch (error) {
+      const named = Object.entries(error instanceof ApiError ? error.fields : {});
+      const beside = named.flatMap(([name, message]): ValidationError.WithOptionalFieldTree[] => {
+        const fieldTree = fields[name];
+        return fieldTree ? [{ kind: 'server', message, fieldTree }] : [];
+      });
+      if (beside.length === 0) failure = messageOf(error);
+      return beside;
+    }
+  });
+  form().errorSummary()[0]?.fieldTree().focusBoundControl();
+  return failure;
+}

@@ -1,0 +1,39 @@
+ion-tab-bar {
+  --border: 1px solid var(--line);
+
+  height: 60px;
+}
+
+ion-tab-button {
+  --padding-start: 0;
+  --padding-end: 0;
+
+  letter-spacing: 0;
+}
+
+.mark {
+  position: relative;
+  display: grid;
+  place-items: center;
+  width: 56px;
+  height: 30px;
+  border-radius: 15px;
+  font-size: 22px;
+  transition: background 200ms;
+
+  .tab-selected & {
+    background: var(--terracotta-wash);
+  }
+}
+
+.count {
+  position: absolute;
+  inset: -2px 4px auto auto;
+}
+
+.name {
+  margin-top: 2px;
+  font-size: min(0.75rem, 3.6vw);
+  font-weight: 600;
+  white-space: nowrap;
+}

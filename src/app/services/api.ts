@@ -1,0 +1,66 @@
+import { inject, Injectable } from '@angular/core';
+import { Subject } from 'rxjs';
+import type { EndpointName, Input, Output } from '#domain/api/contract';
+import { prepareRequest, type RequestParts } from '#domain/api/request';
+import type { ErrorBody } from '#domain/errors';
+import { SECOND } from '#domain/time';
+import { ApiError, offlineError } from '../common/api-error';
+import { API_URL } from '../common/build-settings';
+import { Connection } from './connection';
+import { Session } from './session';
+
+const TIMEOUT = 30 * SECOND;
+
+type InputArgument<Name extends EndpointName> =
+  Record<string, never> extends Input<Name> ? [input?: Input<Name>] : [input: Input<Name>];
+
+/** The typed client. It knows the contract as types only, which keeps zod out of the first load. */
+@Injectable({ providedIn: 'root' })
+export class Api {
+  readonly #session = inject(Session);
+  readonly #connection = inject(Connection);
+
+  /** The first segment of each path written to, which is the topic that has gone stale. */
+  readonly wrote = new Subject<string>();
+
+  /** Rejects with an `ApiError`. */
+  async call<Name extends EndpointName>(
+    name: Name,
+    ...[input]: InputArgument<Name>
+  ): Promise<Output<Name>> {
+    const { path, ...init } = prepareRequest(
+      name,
+      (input ?? {}) as RequestParts,
+      this.#session.token(),
+    );
+    const reply = await fetch(API_URL + path, { ...init, signal: AbortSignal.timeout(TIMEOUT) })
+      .then(async (response) => ({ status: response.status, text: await response.text() }))
+      .catch(() => ({ status: 0, text: '' }));
+    const output = this.read(reply) as Output<Name>;
+    if (init.method !== 'GET') this.wrote.next(name.split('/')[1] ?? '');
+    return output;
+  }
+
+  /** The body of a reply, or its error thrown. Status 0 means that none came. */
+  read({ status, text }: { status: number; text: string }): unknown {
+    const body = parseJson(text);
+    const isRefusal =
+      status >= 400 && typeof (body as Partial<ErrorBody> | null)?.code === 'string';
+    // Anything else came from a proxy or a Wi-Fi sign-in page, not from our server.
+    const isOurs = isRefusal || status === 204 || (status === 200 && body !== null);
+    this.#connection.serverAnswers.set(isOurs);
+    if (!isOurs) throw offlineError();
+    if (!isRefusal) return body ?? undefined;
+    const { code, message, fields } = body as ErrorBody;
+    if (code === 'unauthenticated' && this.#session.token()) void this.#session.end();
+    throw new ApiError(code, message, fields);
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,19 @@
+import { computed, Injectable, signal } from '@angular/core';
+import { Network } from '@capacitor/network';
+
+/** Online means that the device has a network and that our server answers on it. */
+@Injectable({ providedIn: 'root' })
+export class Connection {
+  readonly #hasNetwork = signal(true);
+
+  readonly hasNetwork = this.#hasNetwork.asReadonly();
+  readonly serverAnswers = signal(true);
+  readonly isOnline = computed(() => this.#hasNetwork() && this.serverAnswers());
+
+  constructor() {
+    const note = ({ connected }: { connected: boolean }): void => this.#hasNetwork.set(connected);
+    void Network.addListener('networkStatusChange', note).then(() =>
+      Network.getStatus().then(note),
+    );
+  }
+}

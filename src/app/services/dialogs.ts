@@ -1,0 +1,76 @@
+import { inject, Injectable, Injector } from '@angular/core';
+import { Capacitor } from '@capacitor/core';
+import { messageOf } from '../common/api-error';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirm: string;
+  cancel?: string;
+  isDestructive?: boolean;
+}
+
+export interface Option<Value> {
+  text: string;
+  value: Value;
+  isDestructive?: boolean;
+}
+
+/** Toasts, questions and menus. Their code is fetched on first use. */
+@Injectable({ providedIn: 'root' })
+export class Dialogs {
+  readonly #injector = inject(Injector);
+
+  async toast(message: string): Promise<void> {
+    if (Capacitor.isNativePlatform()) {
+      const { Toast } = await import('@capacitor/toast');
+      return Toast.show({ text: message, duration: 'long' });
+    }
+    const { ToastController } = await import('@ionic/angular/toast-controller');
+    const toasts = this.#injector.get(ToastController);
+    await (await toasts.create({ message, duration: 3500, position: 'top' })).present();
+  }
+
+  /** Runs an action, and toasts its failure. Says whether it worked. */
+  async attempt(action: () => Promise<unknown>): Promise<boolean> {
+    try {
+      await action();
+      return true;
+    } catch (error) {
+      void this.toast(messageOf(error));
+      return false;
+    }
+  }
+
+  async confirm({ title, message, confirm, cancel, isDestructive }: Question): Promise<boolean> {
+    const { AlertController } = await import('@ionic/angular/alert-controller');
+    const role = isDestructive ? 'destructive' : 'confirm';
+    const alert = await this.#injector.get(AlertController).create({
+      header: title,
+      message,
+      buttons: [
+        { text: cancel ?? 'Not now', role: 'cancel' },
+        { text: confirm, role },
+      ],
+    });
+    await alert.present();
+    return (await alert.onDidDismiss()).role === role;
+  }
+
+  async choose<Value>(title: string, options: Option<Value>[]): Promise<Value | undefined> {
+    const { ActionSheetController } = await import('@ionic/angular/action-sheet-controller');
+    const menu = await this.#injector.get(ActionSheetController).create({
+      header: title,
+      buttons: [
+        ...options.map(({ text, value, isDestructive }) => ({
+          text,
+          data: value,
+          role: isDestructive ? 'destructive' : undefined,
+        })),
+        { text: 'Cancel', role: 'cancel' },
+      ],
+    });
+    await menu.present();
+    return (await menu.onWillDismiss<Value>()).data;
+  }
+}

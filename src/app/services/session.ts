@@ -1,0 +1,64 @@
+import { computed, Injectable, signal } from '@angular/core';
+import { SecureStorage } from '@aparajita/capacitor-secure-storage';
+import type { SignedIn } from '#domain/api/auth';
+import type { User } from '#domain/api/me';
+import { readStored, removeStored, storedKeys, writeStored } from './device-storage';
+
+/** Who is signed in on this device, and what the device keeps for them. */
+@Injectable({ providedIn: 'root' })
+export class Session {
+  readonly #token = signal<string | undefined>(undefined);
+  readonly #user = signal<User | undefined>(undefined);
+  #isEnding = false;
+
+  readonly token = this.#token.asReadonly();
+  readonly user = this.#user.asReadonly();
+  /** Empty while nobody is signed in. */
+  readonly userId = computed(() => this.#user()?.id ?? '');
+
+  async restore(): Promise<void> {
+    // The Keychain outlives the app on iOS, so a token counts only beside its user.
+    const [token, user] = await Promise.all([
+      SecureStorage.getItem('token'),
+      readStored<User>('user'),
+    ]);
+    if (!token || !user) return;
+    this.#token.set(token);
+    this.#user.set(user);
+  }
+
+  async begin({ token, user }: SignedIn): Promise<void> {
+    await SecureStorage.setItem('token', token);
+    this.#token.set(token);
+    await this.setUser(user);
+  }
+
+  async setUser(user: User): Promise<void> {
+    if (this.#isEnding) return;
+    this.#user.set(user);
+    await writeStored('user', user);
+  }
+
+  /** Reads what `write` kept for this account: a cached list, a draft, the outbox. */
+  read<Value>(key: string): Promise<Value | undefined> {
+    return readStored(this.storageKey(key));
+  }
+
+  /** Writing `undefined` removes it. */
+  async write(key: string, value: unknown): Promise<void> {
+    if (!this.#isEnding) await writeStored(this.storageKey(key), value);
+  }
+
+  storageKey(key: string): string {
+    return `account/${this.userId()}/${key}`;
+  }
+
+  /** Forgets the account, then restarts the app so that no page or service remembers it either. */
+  async end(next?: SignedIn): Promise<void> {
+    this.#isEnding = true;
+    await removeStored(await storedKeys('account/'));
+    await (next ? SecureStorage.setItem('token', next.token) : SecureStorage.removeItem('token'));
+    await writeStored('user', next?.user);
+    location.replace('/');
+  }
+}

@@ -1,0 +1,89 @@
+import { inject, Injectable, Injector, type InputSignal, type Type } from '@angular/core';
+import { Dialogs } from './dialogs';
+
+type Inputs<Sheet> = {
+  [
+    Key in keyof Sheet as Sheet[Key] extends { set: unknown } ? never : Key
+  ]?: Sheet[Key] extends InputSignal<infer Value> ? Value : never;
+};
+
+interface OpenSheet {
+  modal: HTMLIonModalElement;
+  closed: Promise<unknown>;
+}
+
+/** Opens bottom sheets. Each takes a history entry, so that the browser's Back closes it. */
+@Injectable({ providedIn: 'root' })
+export class Sheets {
+  readonly #injector = inject(Injector);
+  readonly #dialogs = inject(Dialogs);
+  readonly #open: OpenSheet[] = [];
+
+  constructor() {
+    addEventListener('popstate', () => void this.#closeAbove(depthInHistory()));
+  }
+
+  /** Resolves once the sheet has closed: with what it gave to `close`, or else `undefined`. */
+  async open<Sheet, Result = unknown>(
+    component: Type<Sheet>,
+    inputs: Inputs<Sheet> = {},
+  ): Promise<Result | undefined> {
+    const { ModalController } = await import('@ionic/angular/modal-controller');
+    const modal = await this.#injector
+      .get(ModalController)
+      .create({ component, componentProps: inputs, cssClass: 'sheet' });
+    const depth = this.#open.length + 1;
+    const closed = modal.onDidDismiss<Result>().then(async ({ data }) => {
+      this.#open.splice(depth - 1, 1);
+      if (depthInHistory() === depth) await stepBack();
+      return data;
+    });
+    this.#open.push({ modal, closed });
+    markInHistory(depth);
+    await modal.present();
+    return closed;
+  }
+
+  /** Closes the top sheet. Wait for it before navigating. */
+  async close(result?: unknown): Promise<void> {
+    const sheet = this.#open.at(-1);
+    await sheet?.modal.dismiss(result, 'done');
+    await sheet?.closed;
+  }
+
+  /** Called by a sheet with a form, so that a stray tap or Back cannot lose what was typed. */
+  askBeforeDismissing(hasUnsavedInput: () => boolean): void {
+    const sheet = this.#open.at(-1);
+    if (!sheet) return;
+    sheet.modal.canDismiss = async (_result, role) =>
+      role === 'done' ||
+      !hasUnsavedInput() ||
+      this.#dialogs.confirm({
+        title: 'Discard what you entered?',
+        confirm: 'Discard',
+        cancel: 'Keep editing',
+        isDestructive: true,
+      });
+  }
+
+  async #closeAbove(depth: number): Promise<void> {
+    const sheet = this.#open[depth];
+    if (sheet && !(await sheet.modal.dismiss()) && sheet.modal.isConnected)
+      markInHistory(depth + 1);
+  }
+}
+
+function depthInHistory(): number {
+  return (history.state as { sheets?: number } | null)?.sheets ?? 0;
+}
+
+function markInHistory(sheets: number): void {
+  history.pushState({ ...(history.state as object | null), sheets }, '');
+}
+
+function stepBack(): Promise<unknown> {
+  return new Promise((resolve) => {
+    addEventListener('popstate', () => setTimeout(resolve), { once: true });
+    history.back();
+  });
+}

@@ -1,0 +1,206 @@
+.button,
+.icon-button,
+.choice,
+.pressable {
+  transition:
+    scale 120ms,
+    opacity 120ms;
+
+  &:active {
+    opacity: 0.8;
+    scale: 0.98;
+  }
+
+  &:disabled,
+  &:has(> input:disabled) {
+    opacity: 0.5;
+    scale: none;
+    cursor: default;
+  }
+}
+
+.button {
+  display: inline-flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: center;
+  min-height: 48px;
+  padding: 8px 22px;
+  border-radius: 26px;
+  background: var(--terracotta);
+  color: var(--on-accent);
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+  overflow-wrap: break-word;
+
+  ion-icon {
+    font-size: 1.25em;
+  }
+
+  &.soft {
+    background: var(--terracotta-wash);
+    color: var(--terracotta);
+  }
+
+  &.outline {
+    background: none;
+    box-shadow: inset 0 0 0 1px var(--field-line);
+    color: var(--ink);
+  }
+
+  &.plain {
+    padding-inline: 12px;
+    background: none;
+    color: var(--terracotta);
+  }
+
+  &.danger {
+    background: var(--danger-wash);
+    color: var(--danger);
+  }
+
+  &.compact {
+    min-height: var(--target);
+    padding-inline: 16px;
+    font-size: 0.9375rem;
+  }
+
+  &.wide {
+    display: flex;
+    width: 100%;
+  }
+}
+
+.icon-button {
+  position: relative;
+  display: inline-grid;
+  flex: none;
+  place-items: center;
+  width: var(--target);
+  height: var(--target);
+  border-radius: 50%;
+  color: var(--ink);
+  font-size: 24px;
+  text-decoration: none;
+}
+
+// A count on an icon.
+.count {
+  min-width: 18px;
+  padding: 0 5px;
+  border-radius: 9px;
+  background: var(--terracotta);
+  color: var(--on-accent);
+  font: 700 11px / 18px var(--text-font);
+  text-align: center;
+  white-space: nowrap;
+
+  .icon-button > & {
+    position: absolute;
+    inset: 3px 1px auto auto;
+  }
+}
+
+// A pill to pick: a button with aria-pressed, or a label around a radio or checkbox.
+.choice {
+  position: relative;
+  display: inline-flex;
+  gap: 6px;
+  align-items: center;
+  min-height: var(--target);
+  padding: 4px 16px;
+  border: 1px solid var(--line);
+  border-radius: 22px;
+  background: var(--surface);
+  font-size: 0.9375rem;
+  font-weight: 500;
+  cursor: pointer;
+
+  > input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    margin: 0;
+    border-radius: inherit;
+    appearance: none;
+    cursor: inherit;
+  }
+
+  &[aria-pressed='true'],
+  &:has(> input:checked) {
+    border-color: var(--ink);
+    background: var(--ink);
+    color: var(--ground);
+  }
+}
+
+.label {
+  display: block;
+  margin-bottom: 6px;
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+
+.input {
+  width: 100%;
+  min-height: 48px;
+  padding: 11px 14px;
+  border: 1px solid var(--field-line);
+  border-radius: var(--radius-small);
+  background: var(--surface);
+
+  &::placeholder {
+    color: var(--muted);
+  }
+
+  &:focus-visible {
+    outline-color: var(--terracotta);
+    outline-offset: -1px;
+  }
+
+  &[aria-invalid='true'] {
+    border-color: var(--danger);
+  }
+}
+
+.error {
+  color: var(--danger);
+  font-size: 0.875rem;
+}
+
+.tag,
+.callout {
+  background: var(--sunken);
+
+  @each $tone in terracotta, herb, saffron, danger {
+    &.#{'' + $tone} {
+      background: var(--#{$tone}-wash);
+      color: var(--#{$tone});
+    }
+  }
+}
+
+.tag {
+  display: inline-flex;
+  gap: 4px;
+  align-items: center;
+  padding: 3px 10px;
+  border-radius: 12px;
+  color: var(--muted);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.callout {
+  display: flex;
+  gap: 10px;
+  padding: 12px 14px;
+  border-radius: var(--radius-small);
+  font-size: 0.9375rem;
+
+  > ion-icon {
+    font-size: 1.3em;
+  }
+}

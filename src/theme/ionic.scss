@@ -1,0 +1,88 @@
+html:root {
+  --ion-font-family: var(--text-font);
+  --ion-background-color: var(--ground);
+  --ion-background-color-rgb: var(--ground-rgb);
+  --ion-text-color: var(--ink);
+  --ion-text-color-rgb: var(--ink-rgb);
+  --ion-border-color: var(--line);
+  --ion-overlay-background-color: var(--surface);
+  --ion-toolbar-background: var(--ground);
+  --ion-toolbar-color: var(--ink);
+  --ion-item-background: transparent;
+  --ion-tab-bar-background: var(--surface);
+  --ion-tab-bar-color: var(--muted);
+  --ion-tab-bar-color-selected: var(--terracotta);
+  --ion-color-primary: var(--terracotta);
+  --ion-color-primary-rgb: var(--terracotta-rgb);
+  --ion-color-primary-contrast: var(--on-accent);
+  --ion-color-primary-shade: var(--terracotta);
+  --ion-color-primary-tint: var(--terracotta);
+  --ion-color-danger: var(--danger);
+
+  @for $step from 1 through 19 {
+    --ion-background-color-step-#{$step * 50}: color-mix(
+      in srgb,
+      var(--ink) #{$step * 5%},
+      var(--ground)
+    );
+    --ion-text-color-step-#{$step * 50}: color-mix(
+      in srgb,
+      var(--ground) #{$step * 3%},
+      var(--ink)
+    );
+  }
+}
+
+ion-header.header-md,
+ion-footer.footer-md {
+  box-shadow: none;
+}
+
+// The tab bar already keeps clear of the home bar.
+ion-tabs ion-router-outlet {
+  --ion-safe-area-bottom: 0px;
+}
+
+// As tall as its content: at the bottom of a phone, in the middle of a desktop.
+ion-modal.sheet {
+  --width: min(100%, 520px);
+  --height: auto;
+  --background: var(--ground);
+  --border-radius: 28px 28px 0 0;
+  --backdrop-opacity: 0.5;
+
+  align-items: flex-end;
+
+  > .ion-page {
+    position: relative;
+    display: block;
+    contain: content;
+  }
+
+  @media (width >= 768px) {
+    --border-radius: 28px;
+
+    align-items: center;
+  }
+}
+
+ion-toast {
+  --background: var(--ink);
+  --color: var(--ground);
+  --button-color: var(--ground);
+  --border-radius: var(--radius-small);
+}
+
+ion-alert.md .alert-wrapper {
+  border-radius: var(--radius);
+}
+
+ion-alert.md .alert-button {
+  min-height: var(--target);
+  font-weight: 600;
+  text-transform: none;
+}
+
+ion-alert .alert-button.alert-button-role-destructive {
+  color: var(--danger);
+}

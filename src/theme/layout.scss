@@ -1,0 +1,88 @@
+// The content of a screen: one centred column, clear of the home bar.
+.page {
+  display: flex;
+  flex-direction: column;
+  gap: 20px;
+  max-width: var(--column);
+  margin-inline: auto;
+  padding: 8px var(--gutter) calc(24px + var(--ion-safe-area-bottom, 0px));
+
+  &.roomy {
+    max-width: 1080px;
+  }
+}
+
+// The inside of an ion-footer.
+.action-bar {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding: 12px max(var(--gutter), (100% - var(--column)) / 2 + var(--gutter))
+    calc(12px + var(--ion-safe-area-bottom, 0px));
+  border-top: 1px solid var(--line);
+  background: var(--surface);
+}
+
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: var(--gap, 12px);
+}
+
+.row {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+}
+
+.wrap {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  align-items: center;
+}
+
+.grow {
+  flex: 1;
+  min-width: 0;
+}
+
+.card {
+  display: block;
+  overflow: hidden;
+  border: 1px solid var(--line);
+  border-radius: var(--radius);
+  background: var(--surface);
+  color: inherit;
+  text-decoration: none;
+
+  &.padded {
+    padding: var(--gutter);
+  }
+
+  &.stack,
+  &.row {
+    display: flex;
+  }
+}
+
+// Rows in a card, with a hairline between them.
+.divided > * + * {
+  border-top: 1px solid var(--line);
+}
+
+.gingham {
+  --check: color-mix(in srgb, var(--cloth, var(--terracotta)) 22%, transparent);
+
+  background:
+    repeating-linear-gradient(
+      90deg,
+      var(--check) 0 var(--weave, 18px),
+      transparent 0 calc(2 * var(--weave, 18px))
+    ),
+    repeating-linear-gradient(
+      var(--check) 0 var(--weave, 18px),
+      transparent 0 calc(2 * var(--weave, 18px))
+    ),
+    var(--surface);
+}
