@@ -1,0 +1,56 @@
+import { Component, computed, input, output } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { flagOutline, heart } from 'ionicons/icons';
+import type { WarmNote } from '#domain/api/notes';
+import { HEARTS } from '#domain/limits';
+import { photoSourceSet } from '../common/photo-source';
+import { WhenPipe } from '../common/when.pipe';
+import { Avatar } from './avatar';
+
+@Component({
+  selector: 'app-note-card',
+  imports: [Avatar, IonIcon, RouterLink, WhenPipe],
+  host: { class: 'card padded stack', role: 'article' },
+  templateUrl: './note-card.html',
+  styles: `
+    a {
+      color: inherit;
+      font-weight: 600;
+      text-decoration: none;
+    }
+    .icon-button {
+      margin-inline-end: -10px;
+      color: var(--muted);
+      font-size: 18px;
+    }
+    .hearts {
+      display: flex;
+      gap: 2px;
+      color: var(--line);
+      font-size: 18px;
+    }
+    .given {
+      color: var(--terracotta);
+    }
+    img {
+      width: 100%;
+      border-radius: var(--radius-small);
+      background: var(--sunken);
+      object-fit: cover;
+      aspect-ratio: 4 / 3;
+    }
+  `,
+})
+export class NoteCard {
+  readonly note = input.required<WarmNote>();
+  readonly canReport = input(false);
+  readonly report = output();
+
+  protected readonly icons = { flagOutline, heart };
+  protected readonly sourceSet = photoSourceSet;
+  protected readonly heartPlaces = Array.from({ length: HEARTS.max }, (_, place) => place);
+  protected readonly author = computed(
+    () => this.note().author ?? { displayName: 'A former neighbour', photoUrl: null },
+  );
+}
