@@ -9,8 +9,8 @@ export interface Endpoint {
   demoOnly?: true;
   params?: z.ZodType;
   query?: z.ZodType;
-  /** JSON by its schema, or unparsed: an upload's or a signed webhook's bytes. */
-  body?: z.ZodType | { maxBytes: number };
+  /** JSON by its schema, or bytes. The route itself reads and limits a `streamed` body. */
+  body?: z.ZodType | { maxBytes: number; streamed?: true };
   /** JSON by its schema, or another media type. Left out, the reply is 204. */
   output?: z.ZodType | { mediaType: string };
 }

@@ -5,6 +5,7 @@ import { instant } from './fields.ts';
 const appConfig = z.object({
   mode: z.enum(['demo', 'live']),
   now: instant,
+  hasSamples: z.boolean(),
   /** Where the web app is served, for links that leave the app. */
   publicUrl: z.string().nullable(),
   oauth: z.object({

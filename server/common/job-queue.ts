@@ -12,6 +12,12 @@ export interface JobFor<Ctx, Data extends object> {
   giveUp?(ctx: Ctx, data: Data, error: unknown): Promise<void>;
 }
 
+/** Enough to enqueue a job, for code that the job's own module imports. */
+export interface JobName<Data> {
+  name: string;
+  run?(ctx: never, data: Data): Promise<void>;
+}
+
 const BATCH_SIZE = 10;
 /** After this long a job counts as lost with its server, and another server takes it. */
 const LOST_AFTER_SECONDS = 90;
@@ -45,11 +51,7 @@ export class JobQueue<Ctx> {
   }
 
   /** Pass the transaction, so that the job exists exactly when its cause does. */
-  async enqueue<Data extends object>(
-    db: Db,
-    job: JobFor<Ctx, Data>,
-    ...items: Data[]
-  ): Promise<void> {
+  async enqueue<Data extends object>(db: Db, job: JobName<Data>, ...items: Data[]): Promise<void> {
     if (items.length === 0) return;
     const rows = items.map((data) => ({ data }));
     await this.#boss.insert(job.name, rows, { db: fromKysely(db.withoutPlugins()) });

@@ -49,21 +49,21 @@ export function createRouter(app: FastifyInstance, ctx: Context): Route {
     const endpoint: Endpoint = contract[name];
     if (endpoint.demoOnly && ctx.config.MODE !== 'demo') return;
     const [method = '', path = ''] = name.split(' ');
-    const maxBytes = endpoint.body instanceof z.ZodType ? undefined : endpoint.body?.maxBytes;
+    const bytes = endpoint.body instanceof z.ZodType ? undefined : endpoint.body;
 
     app.register((scope) => {
-      if (maxBytes) keepBodyAsBytes(scope);
+      if (bytes) acceptBytes(scope, bytes);
       scope.route({
         method,
         url: `/api${path}`,
         schema: schemaOf(endpoint),
-        bodyLimit: maxBytes,
+        bodyLimit: bytes?.maxBytes,
         // Before the body is read, so that a stranger cannot make us buffer an upload.
         onRequest: async (request) => {
           sessions.set(request, await admit(ctx, endpoint, request));
         },
         preValidation: (request, _reply, done) => {
-          request.body ??= maxBytes ? Buffer.alloc(0) : {};
+          request.body ??= bytes ? Buffer.alloc(0) : {};
           done();
         },
         handler: async (request, reply) => {
@@ -79,11 +79,16 @@ export function createRouter(app: FastifyInstance, ctx: Context): Route {
   };
 }
 
-function keepBodyAsBytes(scope: FastifyInstance): void {
+function acceptBytes(
+  scope: FastifyInstance,
+  { streamed }: { streamed?: true; maxBytes: number },
+): void {
   scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => {
-    done(null, bytes);
-  });
+  if (streamed) scope.addContentTypeParser('*', (_request, _unread, done) => done(null));
+  else
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+      done(null, bytes),
+    );
 }
 
 function schemaOf({ summary, access, params, query, body, output }: Endpoint): object {

@@ -7,6 +7,7 @@ export function describeApp({ config, clock }: Basics): AppConfig {
   return {
     mode: config.MODE,
     now: clock.now().toISOString(),
+    hasSamples: config.SAMPLE_DATA,
     publicUrl: config.PUBLIC_URL ?? null,
     oauth: {
       google: uses(config, 'googleSignIn')
