@@ -1,0 +1,56 @@
+import { hash } from 'node:crypto';
+import { existsSync, globSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { ROOT, runTool } from './run-tool.ts';
+
+const WEB_APP_DIR = join(ROOT, 'dist/app');
+const SOURCES = ['{src,domain,public}/**', '*.json', 'scripts/build-app.ts'];
+
+export interface AppBuild {
+  apiUrl?: string;
+  hasFirebase?: boolean;
+  outDir?: string;
+}
+
+export function buildApp({ apiUrl = '', hasFirebase = false, outDir }: AppBuild = {}): void {
+  const args = [
+    `--define=BUILD_API_URL=${JSON.stringify(apiUrl)}`,
+    `--define=BUILD_HAS_FIREBASE=${String(hasFirebase)}`,
+  ];
+  const base = resolve(ROOT, outDir ?? WEB_APP_DIR);
+  // On the command line an output path can only be a base, which gets a `browser` folder.
+  const staging = join(ROOT, 'dist/staging');
+  runTool('ng', ['build', ...args, `--output-path=${staging}`], { isQuiet: true });
+  rmSync(base, { recursive: true, force: true });
+  renameSync(join(staging, 'browser'), base);
+  renameSync(join(staging, '3rdpartylicenses.txt'), join(base, '3rdpartylicenses.txt'));
+  rmSync(staging, { recursive: true });
+}
+
+/** Builds the app that the server serves, unless its sources are as they were last time. */
+export async function buildWebApp(): Promise<void> {
+  const stamp = join(ROOT, 'dist/app-sources.sha256');
+  const sources = globSync(SOURCES, { cwd: ROOT })
+    .sort()
+    .filter((path) => statSync(join(ROOT, path)).isFile())
+    .map((path) => `${path} ${hash('sha256', readFileSync(join(ROOT, path)))}`);
+  const fingerprint = hash('sha256', sources.join('\n'));
+  const isBuilt = existsSync(join(WEB_APP_DIR, 'index.html.br')) && existsSync(stamp);
+  if (isBuilt && readFileSync(stamp, 'utf8') === fingerprint) return;
+
+  console.error('Building the app…');
+  // On the web the flag only matters to the fake phones of the browser tests.
+  buildApp({ hasFirebase: true });
+  const texts = globSync(join(WEB_APP_DIR, '**/*.{js,css,html,svg,json,webmanifest}'));
+  await Promise.all(texts.map(precompress));
+  await writeFile(stamp, fingerprint);
+}
+
+async function precompress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+}
