@@ -1,0 +1,48 @@
+import { Component, ElementRef, inject, input, model } from '@angular/core';
+import { type Allergen, ALLERGENS } from '#domain/allergens';
+import { ALLERGEN_NAMES } from '../common/allergen-names';
+
+/** A choice among the fourteen allergens. Put a hint inside it. */
+@Component({
+  selector: 'app-allergen-picker',
+  template: `
+    <fieldset>
+      <legend class="label">{{ label() }}</legend>
+      <ng-content />
+      <div class="wrap">
+        @for (allergen of all; track allergen) {
+          <label class="choice">
+            <input
+              type="checkbox"
+              [checked]="allergens().includes(allergen)"
+              (change)="toggle(allergen)"
+            />
+            {{ names[allergen] }}
+          </label>
+        }
+        <ng-content select="[lastChoice]" />
+      </div>
+    </fieldset>
+  `,
+  styles: ':host { display: block; }',
+})
+export class AllergenPicker {
+  readonly #element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  readonly allergens = model.required<Allergen[]>();
+  readonly label = input.required<string>();
+
+  protected readonly all = ALLERGENS;
+  protected readonly names = ALLERGEN_NAMES;
+
+  focus(): void {
+    this.#element.querySelector('input')?.focus();
+    this.#element.scrollIntoView({ block: 'center' });
+  }
+
+  protected toggle(toggled: Allergen): void {
+    this.allergens.update((chosen) =>
+      ALLERGENS.filter((allergen) => chosen.includes(allergen) !== (allergen === toggled)),
+    );
+  }
+}

@@ -1,0 +1,77 @@
+import { computed, effect, inject, type Signal, signal, untracked } from '@angular/core';
+import type { WritableSignal } from '@angular/core';
+import { Session } from './session';
+
+export interface Draft {
+  /** Whether the form opened with what was typed before. */
+  readonly isRestored: Signal<boolean>;
+  /** Puts the form back as it began. */
+  startOver(): void;
+  /** Forgets the draft, once the form has been saved. */
+  clear(): Promise<void>;
+}
+
+interface Saved<Value> {
+  original: Value;
+  value: Value;
+}
+
+/**
+ * Keeps a form's value on the device, so that neither Back nor a restart loses it. `key` gives
+ * `undefined` until the form has been filled in. Call it in an injection context.
+ */
+export function keepDraft<Value>(
+  key: () => string | undefined,
+  model: WritableSignal<Value>,
+): Draft {
+  const session = inject(Session);
+  const wanted = computed(key);
+  const kept = signal<{ key: string; original: Value } | undefined>(undefined);
+  const isRestored = signal(false);
+
+  async function restore(name: string): Promise<void> {
+    const original = model();
+    const saved = await session.read<Saved<Value>>(`draft/${name}`);
+    if (name !== wanted()) return;
+    // A draft of something that has changed since would undo that change.
+    const fits = saved !== undefined && isSame(saved.original, original) && model() === original;
+    if (fits) model.set(saved.value);
+    isRestored.set(fits);
+    kept.set({ key: `draft/${name}`, original });
+  }
+
+  effect(() => {
+    const name = wanted();
+    kept.set(undefined);
+    if (name !== undefined) void untracked(() => restore(name));
+  });
+  effect(() => {
+    const [place, value] = [kept(), model()];
+    if (!place) return;
+    const { original } = place;
+    const draft: Saved<Value> | undefined = isSame(value, original)
+      ? undefined
+      : { original, value };
+    untracked(() => session.write(place.key, draft)).catch(console.warn);
+  });
+
+  return {
+    isRestored,
+    startOver() {
+      const place = kept();
+      if (place) model.set(place.original);
+      isRestored.set(false);
+    },
+    async clear() {
+      const place = kept();
+      isRestored.set(false);
+      if (!place) return;
+      kept.set({ ...place, original: model() });
+      await session.write(place.key, undefined);
+    },
+  };
+}
+
+function isSame(one: unknown, other: unknown): boolean {
+  return JSON.stringify(one) === JSON.stringify(other);
+}
