@@ -15,6 +15,7 @@ export const nativeError =
 const DEFAULT_ANSWERS: Record<string, Answer> = {
   'App.getLaunchUrl': undefined,
   'App.minimizeApp': undefined,
+  'Camera.getPhoto': nativeError('OS-PLUG-CAMR-0006', 'User cancelled photos app'),
   'Camera.takePhoto': nativeError('OS-PLUG-CAMR-0006'),
   'Camera.chooseFromGallery': nativeError('OS-PLUG-CAMR-0020'),
   'Geolocation.getCurrentPosition': nativeError('OS-PLUG-GLOC-0003'),

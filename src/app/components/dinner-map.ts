@@ -1,0 +1,66 @@
+import {
+  afterNextRender,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  type ElementRef,
+  inject,
+  input,
+  output,
+  signal,
+  viewChild,
+  ViewEncapsulation,
+} from '@angular/core';
+import type { Pin } from '#domain/api/listings';
+import type { Point } from '#domain/geo';
+import { MAP_VIEW, type MapView } from '../interfaces/map-view';
+
+/** An area on whichever map the server selects, with its dinners as pins. Give it a height. */
+@Component({
+  selector: 'app-dinner-map',
+  template: '<div #canvas class="map-canvas" role="group" [attr.aria-label]="label()"></div>',
+  styleUrl: './dinner-map.scss',
+  // The map libraries make elements of their own, which scoped styles would not reach.
+  encapsulation: ViewEncapsulation.None,
+})
+export class DinnerMap {
+  readonly #load = inject(MAP_VIEW);
+  readonly #lifetime = inject(DestroyRef);
+  readonly #map = signal<MapView | undefined>(undefined);
+
+  readonly centre = input.required<Point>();
+  readonly radiusKm = input.required<number>();
+  readonly pins = input<readonly Pin[]>([]);
+  readonly label = input('Map of dinners');
+  readonly picked = output<string[]>();
+  readonly moved = output<Point>();
+  readonly failed = output();
+
+  protected readonly canvas = viewChild.required<ElementRef<HTMLElement>>('canvas');
+
+  constructor() {
+    // A refresh that changes nothing must not undo the user's panning or take their focus.
+    const equal = (one: unknown, other: unknown): boolean =>
+      JSON.stringify(one) === JSON.stringify(other);
+    const centre = computed(this.centre, { equal });
+    const pins = computed(this.pins, { equal });
+    effect(() => this.#map()?.showArea(centre(), this.radiusKm()));
+    effect(() => this.#map()?.showPins(pins()));
+    afterNextRender(() => void this.#draw());
+    this.#lifetime.onDestroy(() => this.#map()?.destroy());
+  }
+
+  async #draw(): Promise<void> {
+    const drawMap = await this.#load().catch(console.warn);
+    if (this.#lifetime.destroyed) return;
+    if (!drawMap) return this.failed.emit();
+    this.#map.set(
+      drawMap(this.canvas().nativeElement, {
+        picked: (listingIds) => this.picked.emit(listingIds),
+        moved: (centre) => this.moved.emit(centre),
+        failed: () => this.failed.emit(),
+      }),
+    );
+  }
+}

@@ -1,0 +1,61 @@
+@let place = found();
+<app-sheet-frame heading="Pickup address">
+  @if (place) {
+    <div class="stack">
+      <p role="status" [class]="isRough() ? 'callout saffron' : 'callout'">
+        @if (offset(); as moved) {
+          You moved the pin {{ moved }}. Confirm when it’s on the door.
+        } @else if (!isRough()) {
+          Is the pin on the door? If not, move the map under it.
+        } @else if (place.typed) {
+          This is the middle of {{ place.areaLabel }}, not your door. Move the map under the pin.
+        } @else {
+          Your device gave only a rough location. Move the map until the pin is on the door.
+        }
+      </p>
+      <app-pin-picker [start]="place" (moved)="pin.set($event); failure.set(undefined)" />
+      @if (isRough()) {
+        <label class="accept row">
+          <input
+            #accept
+            type="checkbox"
+            [checked]="acceptsRoughPin()"
+            (change)="acceptsRoughPin.set(accept.checked); failure.set(undefined)"
+          />
+          The pin is close enough
+        </label>
+      }
+    </div>
+    <form id="pickup-address" novalidate (submit)="save($event)">
+      <app-text-field
+        label="Address for diners"
+        autocomplete="street-address"
+        hint="Their directions lead here. Add a flat number or a landmark if it helps."
+        [field]="form.line"
+      />
+    </form>
+    <button type="button" class="button plain" (click)="startFrom(undefined)">
+      Find another place
+    </button>
+  } @else {
+    <p class="muted">
+      Your door, or a public meeting spot. Only diners who have paid see it; everyone else sees the
+      neighbourhood.
+    </p>
+    <app-place-finder
+      need="door"
+      [startWith]="form.line().value()"
+      (placeChange)="startFrom($event)"
+    />
+  }
+  @if (place) {
+    <div actions class="action-bar">
+      @if (failure(); as message) {
+        <p class="error" role="alert">{{ message }}</p>
+      }
+      <button class="button" form="pickup-address" [disabled]="form().submitting()">
+        Confirm pickup spot
+      </button>
+    </div>
+  }
+</app-sheet-frame>

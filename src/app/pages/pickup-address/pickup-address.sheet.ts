@@ -1,0 +1,80 @@
+import { Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { form, validateStandardSchema } from '@angular/forms/signals';
+import { addressInput } from '#domain/api/me';
+import type { Point } from '#domain/geo';
+import { submitForm } from '../../common/submit-form';
+import { PlaceFinder } from '../../components/place-finder';
+import { SheetFrame } from '../../components/sheet-frame';
+import { TextField } from '../../components/text-field';
+import type { FoundPlace } from '../../interfaces/places';
+import { Account } from '../../services/account';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import { describeOffset } from './pin-offset';
+import { PinPicker } from './pin-picker';
+
+/** Sets where diners come: find it, then confirm the pin. It closes with `true` once saved. */
+@Component({
+  selector: 'app-pickup-address-sheet',
+  imports: [PinPicker, PlaceFinder, SheetFrame, TextField],
+  templateUrl: './pickup-address.sheet.html',
+  styles: `
+    .accept {
+      min-height: var(--target);
+      font-weight: 600;
+    }
+    .accept input {
+      flex: none;
+      width: 24px;
+      height: 24px;
+      margin: 0;
+      accent-color: var(--terracotta);
+    }
+  `,
+})
+export class PickupAddressSheet {
+  readonly #account = inject(Account);
+  readonly #sheets = inject(Sheets);
+  readonly #entry = signal({ line: inject(Session).user()?.address?.line ?? '' });
+
+  protected readonly form = form(this.#entry, (path) =>
+    validateStandardSchema(path, addressInput.pick({ line: true })),
+  );
+  protected readonly found = signal<FoundPlace | undefined>(undefined);
+  protected readonly pin = linkedSignal<Point | undefined>(this.found);
+  protected readonly acceptsRoughPin = signal(false);
+  protected readonly failure = signal<string | undefined>(undefined);
+  protected readonly offset = computed(() => {
+    const [found, pin] = [this.found(), this.pin()];
+    return found && pin && describeOffset(found, pin);
+  });
+  /** A town's centre or a coarse fix, which is not the door until the cook moves or accepts it. */
+  protected readonly isRough = computed(() => this.found()?.precision === 'area' && !this.offset());
+
+  constructor() {
+    this.#sheets.askBeforeDismissing(() => this.found() !== undefined);
+  }
+
+  protected startFrom(place: FoundPlace | undefined): void {
+    this.found.set(place);
+    this.acceptsRoughPin.set(false);
+    this.failure.set(undefined);
+    // The device's point comes with no address, and the last one saved may be somewhere else.
+    if (place) this.form().reset({ line: place.typed ?? '' });
+  }
+
+  protected async save(event: Event): Promise<void> {
+    event.preventDefault();
+    const pin = this.pin();
+    if (!pin) return;
+    if (this.isRough() && !this.acceptsRoughPin()) {
+      this.failure.set('Move the pin to the door, or tick that it’s close enough.');
+      return;
+    }
+    const failure = await submitForm(this.form, async ({ line }) => {
+      await this.#account.setAddress({ line, lat: pin.lat, lng: pin.lng });
+      await this.#sheets.close(true);
+    });
+    this.failure.set(failure);
+  }
+}
