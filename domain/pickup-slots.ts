@@ -16,8 +16,7 @@ export function pickupSlots({ pickupStart, pickupEnd }: PickupWindow, now: Date)
   for (let time = pickupStart.getTime(); time < pickupEnd.getTime(); time += SLOT_LENGTH) {
     starts.push(new Date(time));
   }
-  const ahead = starts.filter((start) => start >= now);
-  return ahead.length > 0
-    ? ahead.map((start) => ({ start, isNow: false }))
-    : starts.slice(-1).map((start) => ({ start, isNow: true }));
+  const lastStart = starts.at(-1);
+  if (lastStart && lastStart <= now) return [{ start: lastStart, isNow: true }];
+  return starts.filter((start) => start >= now).map((start) => ({ start, isNow: false }));
 }

@@ -2,6 +2,8 @@ import type { Range } from './limits.ts';
 
 /** Room for the longest emoji, but not for thousands of accents piled on one letter. */
 const MAX_UNITS_PER_CHARACTER = 32;
+const PILE_OF_ACCENTS = new RegExp(`\\p{M}{${MAX_UNITS_PER_CHARACTER}}`, 'u');
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 const graphemes = new Intl.Segmenter();
 
@@ -9,15 +11,20 @@ export function countCharacters(text: string): number {
   return Array.from(graphemes.segment(text)).length;
 }
 
-/** Text as it is stored: composed, trimmed, and without controls or direction overrides. */
+/**
+ * Text as it is stored: composed, trimmed, and without controls or direction overrides. Text in
+ * which nothing can be seen is empty.
+ */
 export function cleanText(text: string): string {
-  return text
+  if (!VISIBLE.test(text.replace(/\p{Cc}/gu, ''))) return '';
+  const plain = text
     .replace(/\p{Surrogate}/gu, '\uFFFD')
-    .replace(/\r\n?/g, '\n')
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/\t/g, ' ')
     .replace(/[^\P{Cc}\n]|[\u202A-\u202E\u2066-\u2069\uFEFF\u200B]/gu, '')
-    .normalize('NFC')
     .trim();
+  // Composing sorts a letter's accents in quadratic time, and `lengthProblem` refuses a pile anyway.
+  return PILE_OF_ACCENTS.test(plain) ? plain : plain.normalize('NFC');
 }
 
 export function cleanLine(text: string): string {
@@ -28,6 +35,7 @@ export function cleanLine(text: string): string {
 export function lengthProblem(text: string, { min, max }: Range): string | undefined {
   const tooLong = `Use at most ${max} characters.`;
   if (text.length > max * MAX_UNITS_PER_CHARACTER) return tooLong;
+  if (PILE_OF_ACCENTS.test(text)) return 'One letter has too many accents on it.';
   const length = countCharacters(text);
   if (length > max) return tooLong;
   if (length >= min) return undefined;

@@ -1,8 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { after, DAY } from '#domain/time';
+import { type Arg, precompile } from '../db/precompile.ts';
 import type { Db } from '../db/schema.ts';
 import { publish } from './broadcast.ts';
-import type { Basics } from './context.ts';
+import type { Basics, Context } from './context.ts';
+import { cachedSession, cacheSession, stopCachingSessionsOf } from './session-cache.ts';
 
 export interface Session {
   id: string;
@@ -32,30 +34,38 @@ export async function createSession({ db, clock }: Basics, userId: string): Prom
   return token;
 }
 
-/** A session in use is renewed, so only one that lies unused expires. */
-export async function findSession(
-  { db, clock }: Basics,
-  token: string,
-): Promise<Session | undefined> {
-  const now = clock.now();
-  const session = await db
+const selectSession = precompile((arg: Arg<{ tokenHash: string }>, db) =>
+  db
     .selectFrom('sessions')
     .select(['id', 'userId', 'expiresAt'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (session && session.expiresAt < after(now, RENEW_WITHIN)) {
-    await db
+    .where('tokenHash', '=', arg('tokenHash')),
+);
+
+/** A session in use is renewed, so only one that lies unused expires. */
+export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
+  const tokenHash = hashToken(token);
+  const now = ctx.clock.now();
+  const renewBefore = after(now, RENEW_WITHIN);
+  const cached = cachedSession(ctx, tokenHash);
+  if (cached && cached.expiresAt >= renewBefore) return cached;
+
+  const [session] = await selectSession(ctx.db, { tokenHash });
+  if (!session || session.expiresAt <= now) return undefined;
+  if (session.expiresAt < renewBefore) {
+    session.expiresAt = after(now, LIFETIME);
+    await ctx.db
       .updateTable('sessions')
-      .set({ expiresAt: after(now, LIFETIME) })
+      .set({ expiresAt: session.expiresAt })
       .where('id', '=', session.id)
       .execute();
   }
+  cacheSession(ctx, tokenHash, session);
   return session;
 }
 
 /** Ends one session or all of a user's, with their push tokens and event streams. */
 export async function endSessions(db: Db, userId: string, sessionId?: string): Promise<void> {
+  stopCachingSessionsOf(userId);
   const ofUser = db.deleteFrom('sessions').where('userId', '=', userId);
   await (sessionId ? ofUser.where('id', '=', sessionId) : ofUser).execute();
   await publish(db, { kind: 'sessions_ended', userId, sessionId });

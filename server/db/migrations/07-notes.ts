@@ -11,4 +11,5 @@ create table warm_notes (
   removed_at timestamptz
 );
 create index warm_notes_by_cook on warm_notes (cook_id, created_at, id);
+create index warm_notes_by_author on warm_notes (author_id);
 `;

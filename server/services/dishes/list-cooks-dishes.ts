@@ -2,7 +2,7 @@ import type { Dish } from '#domain/api/dishes';
 import type { Page, PageQuery } from '#domain/api/fields';
 import { pageByTime } from '../../common/paging.ts';
 import type { Db } from '../../db/schema.ts';
-import { requireVisibleCook } from '../listings/require-visible-cook.ts';
+import { requireVisibleUser } from '../people/require-visible.ts';
 import { toDish } from './dish.ts';
 
 export async function listCooksDishes(
@@ -11,7 +11,7 @@ export async function listCooksDishes(
   cookId: string,
   page: PageQuery,
 ): Promise<Page<Dish>> {
-  await requireVisibleCook(db, viewerId, cookId);
+  await requireVisibleUser(db, viewerId, cookId);
   const dishes = db.selectFrom('dishes').selectAll().where('ownerId', '=', cookId);
   return pageByTime(dishes, page, { time: 'createdAt', id: 'id' }, toDish);
 }

@@ -6,46 +6,83 @@ import { chordKm } from '#domain/geo';
 import type { Context } from '../../common/context.ts';
 import { decodeCursor, toPage } from '../../common/paging.ts';
 import { toCube } from '../../db/cube.ts';
+import { type Arg, precompile, type Precompiled } from '../../db/precompile.ts';
 import { type CardRow, toCard } from './dinner-card.ts';
 import { dinnerSummaryFrom } from './dinner-summary.ts';
 import { searchArea } from './search-area.ts';
-import { isVisibleListing } from './visibility.ts';
+import { isByFollowedCook, isOnOffer } from './visibility.ts';
 
+/** The order of the feed: followed cooks first, then the chord to the snapped point, then the id. */
 const feedPosition = z.tuple([z.boolean(), z.number(), id]);
 const START: z.output<typeof feedPosition> = [true, -1, '00000000-0000-0000-0000-000000000000'];
 
+interface FeedArgs {
+  viewerId: string;
+  now: Date;
+  centre: string;
+  maxChord: number;
+  friendsOnly: boolean;
+  amongFollowed: boolean;
+  lastChord: number;
+  lastId: string;
+}
+
+type FeedQuery = Precompiled<FeedArgs, CardRow & { chord: number }>;
+
+/** The limit is part of the statement, because a plan for an unknown limit would not be reused. */
+const queriesByLimit: FeedQuery[] = [];
+
 export async function getFeed(
-  ctx: Context,
+  { db, clock }: Context,
   viewerId: string,
-  { cursor, limit, ...filter }: FeedFilter & PageQuery,
+  query: FeedFilter & PageQuery,
 ): Promise<Page<DinnerCard>> {
+  const { cursor, limit, friendsOnly } = query;
   const [amongFollowed, lastChord, lastId] = cursor ? decodeCursor(cursor, feedPosition) : START;
-  const area = await searchArea(ctx.db, viewerId, filter);
-  const chord = sql`(listings.pos <-> ${toCube(area)}::cube)`;
-  const onOffer = sql`listings.status = 'open' and listings.pickup_end > ${ctx.clock.now()}
-    and listings.cook_id <> ${viewerId} and ${isVisibleListing(viewerId)}`;
-  const followed = sql`select followee_id from follows where follower_id = ${viewerId}`;
-  const beyond = sql`(${chord}, listings.id) > (${lastChord}, ${lastId})`;
-  const { rows } = await sql<CardRow & { chord: number }>`
-    select ${dinnerSummaryFrom()} as summary, lat, lng, is_followed, chord
-    from (
-      select * from (
-        (select id, true as is_followed, ${chord} as chord from listings
-         where ${amongFollowed} and cook_id in (${followed}) and ${onOffer} and ${beyond})
-        union all
-        (select id, false, ${chord} from listings
-         where not ${filter.friendsOnly} and cook_id not in (${followed}) and ${onOffer}
-           and (${amongFollowed} or ${beyond})
-         order by ${chord} fetch first ${sql.lit(limit + 1)} rows with ties)
-      ) found
-      where chord <= ${chordKm(area.radiusKm)}
-      order by is_followed desc, chord, id limit ${limit + 1}
-    ) page join listings using (id)
-    order by is_followed desc, chord, id`.execute(ctx.db);
+  const area = await searchArea(db, viewerId, query);
+  const rows = await (queriesByLimit[limit] ??= feedQuery(limit + 1))(db, {
+    viewerId,
+    now: clock.now(),
+    centre: toCube(area),
+    maxChord: chordKm(area.radiusKm),
+    friendsOnly,
+    amongFollowed,
+    lastChord,
+    lastId,
+  });
   return toPage(
     rows,
     limit,
     (row) => toCard(row, area),
     (row) => [row.isFollowed, row.chord, row.summary.id],
   );
+}
+
+/**
+ * Followed cooks' dinners come from the index by cook, and the rest from the GiST index, nearest
+ * first. `with ties` takes the whole of the last grid cell, so that its dinners can be put in order
+ * of id. The radius is applied outside that limit: inside, it would make a search that finds too
+ * few walk the whole index.
+ */
+function feedQuery(count: number): FeedQuery {
+  return precompile((arg: Arg<FeedArgs>) => {
+    const chord = sql`(listings.pos <-> ${arg('centre')}::cube)`;
+    const isBeyondCursor = sql`(${chord}, listings.id) > (${arg('lastChord')}, ${arg('lastId')})`;
+    const isFollowed = isByFollowedCook(arg('viewerId'));
+    const onOffer = isOnOffer(arg('viewerId'), arg('now'));
+    return sql<CardRow & { chord: number }>`
+      select ${dinnerSummaryFrom('found')} as summary, lat, lng, is_followed, chord
+      from (
+        (select *, true as is_followed, ${chord} as chord from listings
+          where ${arg('amongFollowed')} and ${isFollowed} and ${isBeyondCursor} and ${onOffer})
+        union all
+        (select *, false, ${chord} from listings
+          where not ${arg('friendsOnly')} and (${arg('amongFollowed')} or ${isBeyondCursor})
+            and not ${isFollowed} and ${onOffer}
+          order by ${chord} fetch first ${sql.lit(count)} rows with ties)
+      ) found
+      where chord <= ${arg('maxChord')}
+      order by is_followed desc, chord, id
+      limit ${sql.lit(count)}`;
+  });
 }

@@ -3,7 +3,7 @@ import type { DinnerSummary } from '#domain/api/listings';
 import type { Context } from '../../common/context.ts';
 import { pageByTime } from '../../common/paging.ts';
 import { dinnerSummaryFrom } from './dinner-summary.ts';
-import { requireVisibleCook } from './require-visible-cook.ts';
+import { requireVisibleUser } from '../people/require-visible.ts';
 import { isInAudience, isLiveAt } from './visibility.ts';
 
 export async function listCooksListings(
@@ -12,7 +12,7 @@ export async function listCooksListings(
   cookId: string,
   { when, ...page }: PageQuery & { when: 'live' | 'past' },
 ): Promise<Page<DinnerSummary>> {
-  await requireVisibleCook(db, viewerId, cookId);
+  await requireVisibleUser(db, viewerId, cookId);
   const isLive = isLiveAt(clock.now());
   const listings = db
     .selectFrom('listings')

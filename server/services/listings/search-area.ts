@@ -1,11 +1,16 @@
 import type { FeedFilter } from '#domain/api/listings';
 import type { Point } from '#domain/geo';
-import { invalidField } from '../../common/errors.ts';
+import { invalidField, notFound } from '../../common/errors.ts';
+import { type Arg, precompile } from '../../db/precompile.ts';
 import type { Db } from '../../db/schema.ts';
 
 export interface SearchArea extends Point {
   radiusKm: number;
 }
+
+const selectOwnArea = precompile((arg: Arg<{ userId: string }>, db) =>
+  db.selectFrom('users').select(['areaLat', 'areaLng', 'radiusKm']).where('id', '=', arg('userId')),
+);
 
 /** Where a user looks for dinners: what the request names, and otherwise their own settings. */
 export async function searchArea(
@@ -17,11 +22,8 @@ export async function searchArea(
     throw invalidField(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng, or neither.');
   }
   if (lat !== undefined && lng !== undefined && radiusKm) return { lat, lng, radiusKm };
-  const own = await db
-    .selectFrom('users')
-    .select(['areaLat', 'areaLng', 'radiusKm'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const [own] = await selectOwnArea(db, { userId });
+  if (!own) throw notFound();
   const centre = { lat: lat ?? own.areaLat, lng: lng ?? own.areaLng };
   if (centre.lat === null || centre.lng === null) {
     throw invalidField('lat', 'Set your area to see dinners nearby.');

@@ -1,26 +1,22 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import { LIVE_LISTING_STATUSES } from '#domain/listings';
-import { follows, isVisibleUser } from '../people/visibility.ts';
+import { follows, isVisibleUser, type UserId } from '../people/visibility.ts';
 
 /** Whether someone is among those whom a dinner is offered to. It says nothing of blocks. */
-export function isInAudience(
-  userId: string | Expression<string>,
-  table = 'listings',
-): RawBuilder<boolean> {
+export function isInAudience(userId: UserId, table = 'listings'): RawBuilder<boolean> {
   const cookId = sql.ref<string>(`${table}.cookId`);
   return sql`(${sql.ref(`${table}.audience`)} = 'everyone' or ${follows(cookId, userId)})`;
 }
 
 /** Whether the cook of the listing in `table` is neither blocked, suspended nor deleted. */
-export function hasVisibleCook(viewerId: string, table = 'listings'): RawBuilder<boolean> {
-  return sql`exists (
-    select from users visible_cook
-    where visible_cook.id = ${sql.ref(`${table}.cookId`)}
-      and ${isVisibleUser(viewerId, 'visibleCook')})`;
+export function hasVisibleCook(viewerId: UserId, table = 'listings'): RawBuilder<boolean> {
+  // Not `exists`, which the planner may answer by hashing every user.
+  return sql`(select ${isVisibleUser(viewerId, 'visibleCook')} from users visible_cook
+    where visible_cook.id = ${sql.ref(`${table}.cookId`)})`;
 }
 
 /** Whether the viewer may see the listing in the row of `table`, `listings` or its alias. */
-export function isVisibleListing(viewerId: string, table = 'listings'): RawBuilder<boolean> {
+export function isVisibleListing(viewerId: UserId, table = 'listings'): RawBuilder<boolean> {
   return sql`(${sql.ref(`${table}.cookId`)} = ${viewerId}
     or (${isInAudience(viewerId, table)} and ${hasVisibleCook(viewerId, table)}))`;
 }
@@ -31,6 +27,17 @@ export const hasLiveStatus = sql<boolean>`listings.status in (${sql.join(
 )})`;
 
 /** Open or sold out, and not merely waiting for the sweep that closes it. */
-export function isLiveAt(now: Date): RawBuilder<boolean> {
+export function isLiveAt(now: Date | Expression<Date>): RawBuilder<boolean> {
   return sql`(${hasLiveStatus} and listings.pickup_end > ${now})`;
+}
+
+/** What a viewer can find on Tonight: other people's open dinners. */
+export function isOnOffer(viewerId: UserId, now: Date | Expression<Date>): RawBuilder<boolean> {
+  return sql`(listings.status = 'open' and listings.pickup_end > ${now}
+    and listings.cook_id <> ${viewerId} and ${isInAudience(viewerId)} and ${hasVisibleCook(viewerId)})`;
+}
+
+/** Whether the viewer follows the listing's cook, for many listings at the cost of one look-up. */
+export function isByFollowedCook(viewerId: UserId): RawBuilder<boolean> {
+  return sql`listings.cook_id in (select followee_id from follows where follower_id = ${viewerId})`;
 }

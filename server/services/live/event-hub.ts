@@ -1,128 +1,117 @@
 import type { Writable } from 'node:stream';
-import { haversineKm, type Point } from '#domain/geo';
-import { RADIUS_KM } from '#domain/limits';
-import type { LiveEvent } from '#domain/live-events';
 import { SECOND } from '#domain/time';
 import type { Broadcast } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import type { Session } from '../../common/sessions.ts';
-import { audienceAmong } from './audience-among.ts';
+import { loadAudiences } from './audiences.ts';
+import { frame, Listeners } from './listeners.ts';
 
-interface Listener {
-  area: Point | undefined;
-  streams: Map<Writable, Session>;
-}
+type DinnerNews = Extract<Broadcast, { kind: 'neighbours' }>;
 
 const HEARTBEAT_INTERVAL = 25 * SECOND;
-const MAX_STREAMS_PER_USER = 10;
-const MAX_UNSENT_BYTES = 256 * 1024;
+/** News of dinners is gathered this long, so that a rush costs one query and one write a stream. */
+const GATHER_NEWS_FOR = 50;
 
-/** This server's open event streams. It hands each broadcast to those who may hear it. */
+/** Hands each broadcast to those of this server's open event streams that may hear it. */
 export class EventHub {
   readonly #ctx: Context;
-  readonly #listeners = new Map<string, Listener>();
-  #deliveries = Promise.resolve();
+  readonly #listeners = new Listeners();
+  /** Keyed by subject, so that a newer count of portions replaces one not yet sent. */
+  readonly #news = new Map<string, DinnerNews>();
+  #turns = Promise.resolve();
 
   constructor(ctx: Context) {
     this.#ctx = ctx;
-    const heartbeat = setInterval(() => {
-      this.#write(this.#listeners.keys(), ':\n\n');
-    }, HEARTBEAT_INTERVAL).unref();
+    const heartbeat = setInterval(
+      () => this.#listeners.writeToAll(':\n\n'),
+      HEARTBEAT_INTERVAL,
+    ).unref();
     ctx.stopping.addEventListener('abort', () => {
       clearInterval(heartbeat);
-      this.#endAll();
+      this.#listeners.endAll();
     });
-    ctx.broadcasts.on('broadcast', (broadcast) => {
-      // In turn, so that an older count of portions never overtakes a newer one.
-      this.#deliveries = this.#deliveries
-        .then(() => this.#deliver(broadcast))
-        .catch((err: unknown) => {
-          ctx.log.warn({ err }, 'Could not deliver a live event');
-        });
-    });
+    ctx.broadcasts.on('broadcast', (broadcast) => this.#receive(broadcast));
   }
 
   async add(session: Session, stream: Writable): Promise<void> {
-    const { userId } = session;
-    const listener: Listener = this.#listeners.get(userId) ?? {
-      area: undefined,
-      streams: new Map(),
-    };
-    this.#listeners.set(userId, listener);
-    listener.streams.set(stream, session);
-    stream.once('close', () => {
-      listener.streams.delete(stream);
-      if (listener.streams.size === 0) this.#listeners.delete(userId);
-    });
-    if (listener.streams.size > MAX_STREAMS_PER_USER) listener.streams.keys().next().value?.end();
-    await this.#locate(userId);
-    stream.write(frame({ type: 'sync' }));
+    this.#listeners.add(session, stream);
+    await this.#locate(session.userId);
+    if (stream.writable) stream.write(frame({ type: 'sync' }));
+    if (this.#ctx.stopping.aborted) stream.end();
   }
 
-  async #deliver(broadcast: Broadcast): Promise<void> {
+  #receive(broadcast: Broadcast): void {
+    if (this.#listeners.isEmpty) return;
     switch (broadcast.kind) {
       case 'users': {
-        const { userIds, event } = broadcast;
-        if (event.type === 'changed' && event.topic === 'me') {
-          await Promise.all(userIds.map((userId) => this.#locate(userId)));
+        const { event } = broadcast;
+        const mayHaveMoved = event.type === 'changed' && event.topic === 'me';
+        for (const userId of broadcast.userIds.filter((id) => this.#listeners.has(id))) {
+          if (mayHaveMoved) this.#inTurn(() => this.#locate(userId));
+          this.#listeners.write(userId, frame(event));
         }
-        this.#write(userIds, frame(event));
         break;
       }
-      case 'neighbours': {
-        const hearers = await audienceAmong(this.#ctx.db, this.#near(broadcast.near), broadcast);
-        this.#write(hearers, frame(broadcast.event));
+      case 'neighbours':
+        this.#gather(broadcast);
         break;
-      }
       case 'sessions_ended':
-        for (const [stream, { id }] of this.#listeners.get(broadcast.userId)?.streams ?? []) {
-          if (id === (broadcast.sessionId ?? id)) stream.end();
-        }
+        this.#listeners.end(broadcast.userId, broadcast.sessionId);
         break;
       case 'clock_moved':
-        this.#write(this.#listeners.keys(), frame({ type: 'sync' }));
+        this.#listeners.writeToAll(frame({ type: 'sync' }));
         break;
       case 'gap':
         // Reconnecting checks each session again, and starts with `sync`.
-        this.#endAll();
+        this.#listeners.endAll();
     }
   }
 
-  #near(point: Point): string[] {
-    return this.#listeners
-      .entries()
-      .filter(([, { area }]) => area && haversineKm(area, point) <= RADIUS_KM.max)
-      .map(([userId]) => userId)
-      .toArray();
+  #gather(news: DinnerNews): void {
+    if (this.#news.size === 0) {
+      setTimeout(() => this.#inTurn(() => this.#spreadNews()), GATHER_NEWS_FOR).unref();
+    }
+    this.#news.set(
+      news.event.type === 'portions' ? news.event.listingId : JSON.stringify(news),
+      news,
+    );
+  }
+
+  async #spreadNews(): Promise<void> {
+    const allNews = [...this.#news.values()];
+    this.#news.clear();
+    const mayHear = await loadAudiences(this.#ctx.db, allNews);
+    const texts = new Map<string, string>();
+    for (const news of allNews) {
+      const text = frame(news.event);
+      const neighbours = this.#listeners.near(news.near).filter((id) => id !== news.cookId);
+      for (const userId of [news.cookId, ...neighbours]) {
+        if (mayHear(news, userId)) texts.set(userId, (texts.get(userId) ?? '') + text);
+      }
+    }
+    for (const [userId, text] of texts) this.#listeners.write(userId, text);
+  }
+
+  /** In turn, so that an older count of portions never overtakes a newer one. */
+  #inTurn(work: () => Promise<void>): void {
+    this.#turns = this.#turns
+      .then(() => (this.#ctx.stopping.aborted ? undefined : work()))
+      .catch((err: unknown) => {
+        this.#ctx.log.warn({ err }, 'Could not deliver a live event');
+        this.#listeners.endAll();
+      });
   }
 
   async #locate(userId: string): Promise<void> {
-    const listener = this.#listeners.get(userId);
-    if (!listener) return;
-    const { areaLat: lat, areaLng: lng } = await this.#ctx.db
+    const {
+      areaLat: lat,
+      areaLng: lng,
+      radiusKm,
+    } = await this.#ctx.db
       .selectFrom('users')
-      .select(['areaLat', 'areaLng'])
+      .select(['areaLat', 'areaLng', 'radiusKm'])
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();
-    listener.area = lat === null || lng === null ? undefined : { lat, lng };
+    if (lat !== null && lng !== null) this.#listeners.place(userId, { lat, lng }, radiusKm);
   }
-
-  #write(userIds: Iterable<string>, text: string): void {
-    for (const userId of userIds) {
-      for (const stream of this.#listeners.get(userId)?.streams.keys() ?? []) {
-        if (stream.writableLength > MAX_UNSENT_BYTES) stream.destroy();
-        else if (!stream.writableEnded) stream.write(text);
-      }
-    }
-  }
-
-  #endAll(): void {
-    for (const { streams } of this.#listeners.values()) {
-      for (const stream of streams.keys()) stream.end();
-    }
-  }
-}
-
-function frame(event: LiveEvent): string {
-  return `data: ${JSON.stringify(event)}\n\n`;
 }

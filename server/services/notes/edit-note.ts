@@ -4,7 +4,7 @@ import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import { AppError } from '../../common/errors.ts';
 import { lockAuthor } from '../listings/lock-author.ts';
-import { requireVisibleCook } from '../listings/require-visible-cook.ts';
+import { requireVisibleUser } from '../people/require-visible.ts';
 import { requireOwnPhotos } from '../photos/require-own-photos.ts';
 import { getOwnNote } from './read-notes.ts';
 
@@ -17,7 +17,7 @@ export function editNote(
   return ctx.db.transaction().execute(async (trx) => {
     await lockAuthor(trx, authorId);
     const note = await getOwnNote(trx, authorId, reservationId);
-    await requireVisibleCook(trx, authorId, note.cookId);
+    await requireVisibleUser(trx, authorId, note.cookId);
     if (!canEditNote(new Date(note.createdAt), ctx.clock.now())) throw new AppError('note_closed');
     await requireOwnPhotos(trx, [photoUrl], { ownerId: authorId, field: 'photoUrl' });
     await trx

@@ -4,7 +4,7 @@ import type { WarmNote } from '#domain/api/notes';
 import { notFound } from '../../common/errors.ts';
 import { pageByTime } from '../../common/paging.ts';
 import type { Db, Tables } from '../../db/schema.ts';
-import { requireVisibleCook } from '../listings/require-visible-cook.ts';
+import { requireVisibleUser } from '../people/require-visible.ts';
 import { personFrom } from '../people/person.ts';
 import { isVisibleUser } from '../people/visibility.ts';
 
@@ -28,7 +28,7 @@ export async function listCooksNotes(
   cookId: string,
   page: PageQuery,
 ): Promise<Page<WarmNote>> {
-  await requireVisibleCook(db, viewerId, cookId);
+  await requireVisibleUser(db, viewerId, cookId);
   const notes = selectNotes(db)
     .where('cookId', '=', cookId)
     .where((eb) =>

@@ -6,7 +6,7 @@ import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import { AppError, notFound } from '../../common/errors.ts';
 import { lockAuthor } from '../listings/lock-author.ts';
-import { requireVisibleCook } from '../listings/require-visible-cook.ts';
+import { requireVisibleUser } from '../people/require-visible.ts';
 import { notify } from '../notices/notify.ts';
 import { requireOwnPhotos } from '../photos/require-own-photos.ts';
 import { getOwnNote } from './read-notes.ts';
@@ -25,7 +25,7 @@ export function writeNote(
       .where('id', '=', reservationId)
       .where('dinerId', '=', authorId)
       .executeTakeFirstOrThrow(notFound);
-    await requireVisibleCook(trx, authorId, cookId);
+    await requireVisibleUser(trx, authorId, cookId);
     const now = ctx.clock.now();
     if (status !== 'picked_up' || !pickedUpAt) {
       throw new AppError('conflict', 'You can leave a note only for a dinner that you picked up.');

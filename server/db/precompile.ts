@@ -1,0 +1,30 @@
+import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import type { Db } from './schema.ts';
+
+class Placeholder<Args> {
+  readonly name: keyof Args;
+
+  constructor(name: keyof Args) {
+    this.name = name;
+  }
+}
+
+/** Stands for one argument in a query that is built before the argument is known. */
+export type Arg<Args> = <Name extends keyof Args>(name: Name) => RawBuilder<Args[Name]>;
+
+export type Precompiled<Args, Row> = (db: Db, args: Args) => Promise<Row[]>;
+
+/** Builds a query once instead of for each call, which on a hot path costs more than running it. */
+export function precompile<Args, Row>(
+  build: (arg: Arg<Args>, db: Db) => { compile: (db: Db) => CompiledQuery<Row> },
+): Precompiled<Args, Row> {
+  const arg: Arg<Args> = (name) => sql`${new Placeholder<Args>(name)}`;
+  let query: CompiledQuery<Row> | undefined;
+  return async (db, args) => {
+    query ??= build(arg, db).compile(db);
+    const parameters = query.parameters.map((value) =>
+      value instanceof Placeholder ? args[value.name as keyof Args] : value,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
