@@ -1,9 +1,70 @@
-import { Component } from '@angular/core';
+import { Component, computed, inject, signal } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { add, bookOutline } from 'ionicons/icons';
+import type { DishTag } from '#domain/dishes';
+import { links } from '#domain/links';
+import { DISH_TAG_CHOICES } from '../../common/dish-tags';
+import { EmptyState } from '../../components/empty-state';
+import { HeaderLinks } from '../../components/header-links';
 import { PageHeader } from '../../components/page-header';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Segments } from '../../components/segments';
+import { pagedQuery } from '../../services/query';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import { DishTile } from './dish-tile';
+import { OwnDinnerRow } from './own-dinner-row';
+import { PastDinnersSheet } from './past-dinners.sheet';
 
 @Component({
   selector: 'app-collection',
-  imports: [PageHeader],
-  template: '<app-page-header heading="My collection" />',
+  imports: [
+    DishTile,
+    EmptyState,
+    HeaderLinks,
+    IonContent,
+    IonFooter,
+    IonIcon,
+    OwnDinnerRow,
+    PageHeader,
+    PullToRefresh,
+    QueryState,
+    RouterLink,
+    Segments,
+  ],
+  templateUrl: './collection.page.html',
+  styleUrl: './collection.page.scss',
 })
-export default class CollectionPage {}
+export default class CollectionPage {
+  readonly #router = inject(Router);
+  readonly #session = inject(Session);
+  readonly #sheets = inject(Sheets);
+
+  protected readonly icons = { add, bookOutline };
+  protected readonly links = links;
+  protected readonly filters = [{ value: undefined, label: 'All' }, ...DISH_TAG_CHOICES];
+  protected readonly tag = signal<DishTag | undefined>(undefined);
+
+  protected readonly dishes = pagedQuery('GET /dishes', { refreshOn: ['dishes', 'listings'] });
+  protected readonly liveDinners = pagedQuery('GET /users/:id/listings', {
+    input: () => ({ params: { id: this.#session.userId() }, query: { when: 'live' as const } }),
+    refreshOn: ['listings', 'reservations'],
+  });
+  protected readonly shownDishes = computed(() => {
+    const tag = this.tag();
+    return this.dishes.items().filter(({ tags }) => !tag || tags.includes(tag));
+  });
+
+  protected post(dishId: string): void {
+    void this.#router.navigate(['/post'], { queryParams: { dishId } });
+  }
+
+  protected async openPastDinners(): Promise<void> {
+    const listingId = await this.#sheets.open<PastDinnersSheet, string>(PastDinnersSheet);
+    if (listingId) await this.#router.navigateByUrl(links.myListing(listingId));
+  }
+}

@@ -1,9 +1,83 @@
-import { Component } from '@angular/core';
+import { Component, computed, effect, inject, input } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { IonContent } from '@ionic/angular/ion-content';
+import { NavController } from '@ionic/angular/nav-controller';
+import { peopleOutline } from 'ionicons/icons';
+import type { Listing } from '#domain/api/listings';
+import { links } from '#domain/links';
+import { isLive } from '#domain/listings';
+import { WhenPipe } from '../../common/when.pipe';
+import { EmptyState } from '../../components/empty-state';
 import { PageHeader } from '../../components/page-header';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Api } from '../../services/api';
+import { Dialogs } from '../../services/dialogs';
+import { LiveUpdates } from '../../services/live-updates';
+import { pagedQuery, query } from '../../services/query';
+import { Session } from '../../services/session';
+import { groupBySlot } from './group-by-slot';
+import { GuestRow } from './guest-row';
+import { ListingSummary } from './listing-summary';
 
 @Component({
   selector: 'app-my-listing',
-  imports: [PageHeader],
-  template: '<app-page-header heading="My listing" />',
+  imports: [
+    EmptyState,
+    GuestRow,
+    IonContent,
+    ListingSummary,
+    PageHeader,
+    PullToRefresh,
+    QueryState,
+    WhenPipe,
+  ],
+  templateUrl: './my-listing.page.html',
 })
-export default class MyListingPage {}
+export default class MyListingPage {
+  readonly #api = inject(Api);
+  readonly #dialogs = inject(Dialogs);
+
+  readonly id = input.required<string>();
+
+  protected readonly emptyIcon = peopleOutline;
+  protected readonly isLive = isLive;
+  protected readonly listing = query('GET /listings/:id', {
+    input: () => ({ params: { id: this.id() } }),
+    refreshOn: ['listings', 'reservations'],
+  });
+  protected readonly reservations = pagedQuery('GET /listings/:id/reservations', {
+    input: () => ({ params: { id: this.id() } }),
+    refreshOn: ['listings', 'reservations'],
+  });
+  protected readonly groups = computed(() => groupBySlot(this.reservations.items()));
+
+  constructor() {
+    const [session, navigation] = [inject(Session), inject(NavController)];
+    effect(() => {
+      const listing = this.listing.value();
+      if (!listing || listing.cookId === session.userId()) return;
+      void navigation.navigateRoot(links.dinner(listing.id), { replaceUrl: true });
+    });
+    inject(LiveUpdates)
+      .on('portions')
+      .pipe(takeUntilDestroyed())
+      .subscribe(({ listingId }) => {
+        if (listingId === this.id()) void this.listing.refresh();
+      });
+  }
+
+  protected async cancel({ id }: Listing): Promise<void> {
+    const isSure = await this.#dialogs.confirm({
+      title: 'Cancel this dinner?',
+      message: 'Everyone who hasn’t collected it is told, and refunded in full. You can’t undo this.',
+      confirm: 'Cancel dinner',
+      cancel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    await this.#dialogs.attempt(() =>
+      this.#api.call('POST /listings/:id/cancel', { params: { id } }),
+    );
+  }
+}

@@ -1,9 +1,91 @@
-import { Component } from '@angular/core';
+import { Component, computed, inject, input, linkedSignal, signal, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { NavController } from '@ionic/angular/nav-controller';
+import { restaurantOutline } from 'ionicons/icons';
+import type { OwnDish } from '#domain/api/dishes';
+import { links } from '#domain/links';
+import { submitForm } from '../../common/submit-form';
+import { EmptyState } from '../../components/empty-state';
 import { PageHeader } from '../../components/page-header';
+import { QueryState } from '../../components/query-state';
+import { HAPTICS } from '../../interfaces/haptics';
+import { Account } from '../../services/account';
+import { Api } from '../../services/api';
+import { Connection } from '../../services/connection';
+import { keepDraft } from '../../services/draft';
+import { pagedQuery, query } from '../../services/query';
+import { DishChoice } from './dish-choice';
+import { PickupPlace } from './pickup-place';
+import { PostFields } from './post-fields';
+import { PostForm } from './post-form';
 
 @Component({
   selector: 'app-post-tonight',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Post tonight" />',
+  imports: [
+    DishChoice,
+    EmptyState,
+    IonContent,
+    IonFooter,
+    PageHeader,
+    PickupPlace,
+    PostFields,
+    QueryState,
+    RouterLink,
+  ],
+  templateUrl: './post-tonight.page.html',
 })
-export default class PostTonightPage {}
+export default class PostTonightPage {
+  readonly #account = inject(Account);
+  readonly #api = inject(Api);
+  readonly #haptics = inject(HAPTICS);
+  readonly #navigation = inject(NavController);
+  /** Makes a second tap, or a retry after a lost reply, give the same dinner. */
+  readonly #requestId = crypto.randomUUID();
+  private readonly place = viewChild(PickupPlace);
+
+  readonly dishId = input<string>();
+
+  protected readonly icon = restaurantOutline;
+  protected readonly links = links;
+  protected readonly isOnline = inject(Connection).isOnline;
+  protected readonly chosenId = linkedSignal(() => this.dishId());
+  protected readonly dishes = pagedQuery('GET /dishes', { refreshOn: ['dishes'] });
+
+  readonly #listedDish = computed(() => {
+    const [id, dishes] = [this.chosenId(), this.dishes.items()];
+    return !id && dishes.length === 1 ? dishes[0] : dishes.find((dish) => dish.id === id);
+  });
+  /** A dish from further down the collection than its first page. */
+  readonly #unlistedDish = query('GET /dishes/:id', {
+    input: () => {
+      const id = this.chosenId();
+      return id && this.dishes.hasMore() && !this.#listedDish() ? { params: { id } } : undefined;
+    },
+    refreshOn: ['dishes'],
+  });
+  protected readonly dish = computed(() => this.#listedDish() ?? this.#unlistedDish.value());
+
+  protected readonly post = new PostForm(this.dish);
+  readonly #draft = keepDraft(() => {
+    const dish = this.dish();
+    return dish && `post/${dish.id}`;
+  }, this.post.model);
+  protected readonly hasDeclared = signal(false);
+  protected readonly failure = signal<string | undefined>(undefined);
+
+  protected async publish(dish: OwnDish): Promise<void> {
+    this.failure.set(undefined);
+    if (!this.place()?.confirm()) return;
+    const failure = await submitForm(this.post.fields, async () => {
+      if (this.hasDeclared()) await this.#account.change({ cookDeclaration: true });
+      const body = { ...this.post.toListing(), dishId: dish.id, requestId: this.#requestId };
+      const { id } = await this.#api.call('POST /listings', { body });
+      this.#haptics.success();
+      await this.#draft.clear();
+      await this.#navigation.navigateForward(links.myListing(id), { replaceUrl: true });
+    });
+    this.failure.set(failure);
+  }
+}

@@ -1,0 +1,50 @@
+<app-page-header heading="My collection"><app-header-links /></app-page-header>
+
+<ion-content>
+  <app-pull-to-refresh [queries]="[dishes, liveDinners]" />
+  <div class="page">
+    @if (liveDinners.items().length) {
+      <section class="stack" aria-labelledby="cooking-tonight">
+        <h2 id="cooking-tonight">Cooking tonight</h2>
+        @for (dinner of liveDinners.items(); track dinner.id) {
+          <a class="card padded pressable" [routerLink]="links.myListing(dinner.id)">
+            <app-own-dinner-row [dinner]="dinner" />
+          </a>
+        }
+      </section>
+    }
+
+    <app-query-state [query]="dishes" skeleton="tiles">
+      <app-empty-state empty [icon]="icons.bookOutline" heading="What do you love to cook?">
+        <p>Save a dish once. After that, sharing it with your neighbours takes one swipe.</p>
+        <a class="button soft" routerLink="/dishes/new">Add a dish</a>
+      </app-empty-state>
+
+      <app-segments label="Show" [options]="filters" [(value)]="tag" />
+      @if (shownDishes().length) {
+        <p class="hint small muted">Swipe a dish to the right to post it tonight.</p>
+        <ul class="grid" aria-label="Dishes">
+          @for (dish of shownDishes(); track dish.id) {
+            <li><app-dish-tile [dish]="dish" (post)="post(dish.id)" /></li>
+          }
+        </ul>
+      } @else if (!dishes.hasMore()) {
+        <app-empty-state [icon]="icons.bookOutline" heading="No dish has this tag">
+          <p>Open a dish to tag it.</p>
+        </app-empty-state>
+      }
+    </app-query-state>
+
+    <button type="button" class="button plain" (click)="openPastDinners()">Past dinners</button>
+  </div>
+</ion-content>
+
+<ion-footer>
+  <div class="action-bar">
+    <a class="button outline" routerLink="/dishes/new" aria-label="Add dish">
+      <ion-icon [icon]="icons.add" aria-hidden="true" />
+      <span>Add dish</span>
+    </a>
+    <a class="button grow" routerLink="/post">Post tonight</a>
+  </div>
+</ion-footer>

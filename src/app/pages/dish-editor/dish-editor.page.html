@@ -1,0 +1,110 @@
+<app-page-header [heading]="id() ? 'Edit dish' : 'New dish'" backTo="/tabs/collection" />
+
+<ion-content>
+  <div class="page">
+    @if (isReady()) {
+      @if (draft.isRestored()) {
+        <p class="callout herb restored" role="status">
+          We kept what you had entered.
+          <button type="button" class="button plain compact" (click)="draft.startOver()">
+            Start over
+          </button>
+        </p>
+      }
+      <app-photo-picker
+        label="Photos"
+        [max]="limits.photos"
+        [(urls)]="form.photoUrls().value"
+        [(isBusy)]="isUploading"
+      />
+      <app-text-field
+        label="Name"
+        placeholder="Gran’s Sunday curry"
+        [field]="form.name"
+        [countTo]="limits.dishName.max"
+      />
+      <app-text-field
+        label="Description"
+        placeholder="What’s in it, and why does it matter to you?"
+        [isMultiline]="true"
+        [field]="form.description"
+        [countTo]="limits.dishDescription.max"
+      />
+
+      <app-allergen-picker
+        label="Allergens"
+        [allergens]="model().allergens ?? []"
+        (allergensChange)="setAllergens($event)"
+      >
+        @let unanswered = form.allergens().touched() ? form.allergens().errors()[0] : undefined;
+        <p class="hint small muted" aria-live="polite">
+          <span [class.error]="unanswered">
+            {{ unanswered?.message ?? 'Choose all that it contains. Think of stocks and sauces too.' }}
+          </span>
+        </p>
+        <label lastChoice class="choice">
+          <input
+            type="checkbox"
+            [checked]="model().allergens?.length === 0"
+            (change)="toggleNoAllergens()"
+          />
+          None of these
+        </label>
+      </app-allergen-picker>
+      @if (addedAllergens(); as added) {
+        <p class="callout saffron" role="status">
+          Saving adds {{ added }} to any live dinner of this dish, and warns everyone who has
+          reserved it or had it in the last two days. Those still waiting can cancel for a full
+          refund.
+        </p>
+      }
+
+      <fieldset>
+        <legend class="label">Tags</legend>
+        <div class="wrap">
+          @for (tag of tagChoices; track tag.value) {
+            <label class="choice">
+              <input
+                type="checkbox"
+                [checked]="model().tags.includes(tag.value)"
+                (change)="toggleTag(tag.value)"
+              />
+              {{ tag.label }}
+            </label>
+          }
+        </div>
+      </fieldset>
+
+      @if (dish.value(); as saved) {
+        @if (saved.liveListingId) {
+          <p class="small muted">
+            {{ inUseMessage }} That dinner keeps its name, photos and allergens, and gains only
+            allergens that you add.
+          </p>
+        } @else {
+          <button type="button" class="button danger" (click)="delete(saved)">Delete dish</button>
+        }
+      }
+    } @else {
+      <app-query-state [query]="dish" />
+    }
+  </div>
+</ion-content>
+
+@if (isReady()) {
+  <ion-footer>
+    <div class="action-bar">
+      @if (failure()) {
+        <p class="error" role="alert">{{ failure() }}</p>
+      }
+      <button
+        type="button"
+        class="button wide"
+        [disabled]="isUploading() || form().submitting() || hasLeft()"
+        (click)="save()"
+      >
+        {{ isUploading() ? 'Uploading photos…' : 'Save dish' }}
+      </button>
+    </div>
+  </ion-footer>
+}

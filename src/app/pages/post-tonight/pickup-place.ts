@@ -1,0 +1,68 @@
+import { Component, ElementRef, inject, model, signal, viewChild } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { locationOutline } from 'ionicons/icons';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import { PickupAddressSheet } from '../pickup-address/pickup-address.sheet';
+
+/** The pickup address and, before a cook's first post, their declaration. */
+@Component({
+  selector: 'app-pickup-place',
+  imports: [IonIcon],
+  templateUrl: './pickup-place.html',
+  styles: `
+    .place,
+    .declaration {
+      padding: 12px 12px 12px 16px;
+    }
+    .place {
+      flex-wrap: wrap;
+
+      .grow {
+        flex-basis: 8rem;
+      }
+    }
+    ion-icon {
+      color: var(--terracotta);
+      font-size: 24px;
+    }
+    label {
+      min-height: var(--target);
+      cursor: pointer;
+    }
+    input {
+      flex: none;
+      width: 24px;
+      height: 24px;
+      margin: 0;
+      accent-color: var(--terracotta);
+    }
+  `,
+})
+export class PickupPlace {
+  readonly #sheets = inject(Sheets);
+  private readonly checkbox = viewChild<ElementRef<HTMLElement>>('checkbox');
+
+  readonly hasDeclared = model.required<boolean>();
+
+  protected readonly user = inject(Session).user;
+  protected readonly icon = locationOutline;
+  protected readonly wasAsked = signal(false);
+
+  /** Leads the cook to whatever is still missing, and says whether nothing was. */
+  confirm(): boolean {
+    const user = this.user();
+    if (!user?.address) {
+      this.changeAddress();
+      return false;
+    }
+    if (user.cookDeclaration || this.hasDeclared()) return true;
+    this.wasAsked.set(true);
+    this.checkbox()?.nativeElement.focus();
+    return false;
+  }
+
+  protected changeAddress(): void {
+    void this.#sheets.open(PickupAddressSheet);
+  }
+}
