@@ -21,7 +21,7 @@ test('haversine gives known distances, across the date line too', () => {
 });
 
 test('snapping moves a point by at most half a cell, to a point that stays put', () => {
-  check(anywhere, (point) => {
+  return check(anywhere, (point) => {
     const snapped = snapToGrid(point);
     expect(haversineKm(point, snapped)).toBeLessThan(0.3);
     expect(snapToGrid(snapped)).toEqual(snapped);
@@ -29,14 +29,14 @@ test('snapping moves a point by at most half a cell, to a point that stays put',
 });
 
 test('all homes within 140 m of a cell’s centre share it, at any latitude', () => {
-  check(inhabited, between(-0.14, 0.14), between(-0.14, 0.14), (point, north, east) => {
+  return check(inhabited, between(-0.14, 0.14), between(-0.14, 0.14), (point, north, east) => {
     const centre = snapToGrid(point);
     expect(snapToGrid(offsetKm(centre, north, east))).toEqual(centre);
   });
 });
 
 test('the straight line between two points is the chord of their haversine distance', () => {
-  check(inhabited, between(-30, 30), between(-30, 30), (from, north, east) => {
+  return check(inhabited, between(-30, 30), between(-30, 30), (from, north, east) => {
     const to = offsetKm(from, north, east);
     const [a, b] = [toCartesianKm(from), toCartesianKm(to)];
     expect(Math.hypot(...a.map((value, axis) => value - b[axis]))).toBeCloseTo(

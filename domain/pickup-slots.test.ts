@@ -21,7 +21,7 @@ test.each([
 
 test('until a window ends there is a slot, inside it and not yet over', () => {
   const pickupStart = at('18:07');
-  fc.assert(
+  return fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 240 }),
       fc.integer({ min: -60, max: 260 }),

@@ -47,7 +47,7 @@ test('an evening window keeps its day and wall times in every zone', () => {
   const instant = fc
     .integer({ min: 0, max: 366 * 24 * 60 })
     .map((minutes) => at(Date.UTC(2027, 0, 1, 0, minutes)));
-  fc.assert(
+  return fc.assert(
     fc.property(
       fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
       instant,

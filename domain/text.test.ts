@@ -43,7 +43,7 @@ test('cleaning is done in one pass, and leaves a line that any database accepts'
     '\ude00',
   );
   const unit = fc.oneof(awkward, fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }));
-  fc.assert(
+  return fc.assert(
     fc.property(fc.string({ unit }), (typed) => {
       expect(cleanText(cleanText(typed))).toBe(cleanText(typed));
       expect(cleanLine(typed)).not.toMatch(/\p{Cc}|\p{Surrogate}|^\s|\s$|\s\s/u);

@@ -65,7 +65,7 @@ const mostly = (usual, ...others) =>
 async function seedTown(viewer) {
   const { db } = server.ctx;
   const createdAt = new Date(TEST_START);
-  const cooks = evenly(
+  const cooks = await evenly(
     fc.record({
       id: fc.uuid(),
       isFollowed: mostly(false, true),
@@ -74,7 +74,7 @@ async function seedTown(viewer) {
     }),
     80,
   );
-  const dinners = evenly(
+  const dinners = await evenly(
     fc.record({
       id: fc.uuid(),
       cook: fc.constantFrom(...cooks),
@@ -159,7 +159,7 @@ function bruteForce(dinners, { radiusKm, friendsOnly, ...centre }) {
 test('every page of the feed, and the pins, agree with brute force', async () => {
   const viewer = await aDiner(server);
   const dinners = await seedTown(viewer);
-  const searches = evenly(
+  const searches = await evenly(
     fc.record({
       centre: fc.oneof(within(1), within(15)),
       radiusKm: fc.integer({ min: 1, max: 25 }),
