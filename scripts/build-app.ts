@@ -42,7 +42,7 @@ export async function buildWebApp(): Promise<void> {
   if (isBuilt && readFileSync(stamp, 'utf8') === fingerprint) return;
 
   console.error('Building the app…');
-  // On the web the flag only matters to the fake phones of the browser tests.
+  // On the web, `hasFirebase` matters only to the fake phones of the browser tests.
   buildApp({ hasFirebase: true });
   const texts = globSync(join(WEB_APP_DIR, '**/*.{js,css,html,svg,json,webmanifest}'));
   await Promise.all(texts.map(precompress));

@@ -1,20 +1,20 @@
 import { EventEmitter } from 'node:events';
+import { Registry } from 'prom-client';
+import { choosePorts } from './choose-ports.ts';
 import { type Broadcast, BROADCAST_CHANNEL } from './common/broadcast.ts';
 import { Clock } from './common/clock.ts';
 import type { Config } from './common/config.ts';
-import type { Basics, Context, Ports } from './common/context.ts';
+import type { Context } from './common/context.ts';
 import { JobQueue } from './common/job-queue.ts';
 import { createLogger } from './common/log.ts';
-import { migrate } from './db/migrate.ts';
+import { appliedMigrations, migrate } from './db/migrate.ts';
 import { openDatabase } from './db/open-database.ts';
-import { claimInstallation } from './db/installation.ts';
+import { claimInstallation, refuseOtherMode } from './db/installation.ts';
+import { StartupError } from './db/startup-error.ts';
 import { dinnersBackground } from './wiring/dinners-background.ts';
 import { moneyBackground } from './wiring/money-background.ts';
-import { moneyPorts } from './wiring/money.ts';
 import { platformBackground } from './wiring/platform-background.ts';
-import { platformPorts } from './wiring/platform.ts';
 import { socialBackground } from './wiring/social-background.ts';
-import { socialPorts } from './wiring/social.ts';
 
 export interface OpenContext {
   ctx: Context;
@@ -23,8 +23,11 @@ export interface OpenContext {
   close: () => Promise<void>;
 }
 
-function choosePorts(basics: Basics): Ports {
-  return { ...platformPorts(basics), ...moneyPorts(basics), ...socialPorts(basics) };
+/** The first query fails when the address, the password or the database's name is wrong. */
+function explainRefusal(error: unknown): never {
+  if (error instanceof StartupError) throw error;
+  const { message, code = '' } = error as NodeJS.ErrnoException;
+  throw new StartupError(`Could not open the database: ${message || code}`);
 }
 
 /** Opens and migrates the database, and builds everything that operations need. */
@@ -44,6 +47,8 @@ export async function openContext(config: Config): Promise<OpenContext> {
   };
 
   try {
+    if ((await appliedMigrations(db).catch(explainRefusal)).length > 0)
+      await refuseOtherMode(db, config.MODE);
     await migrate(db);
     const clock = new Clock();
     clock.set({ offsetMs: await claimInstallation(db, config.MODE), setAt: 0 });
@@ -67,6 +72,7 @@ export async function openContext(config: Config): Promise<OpenContext> {
       sweeps: background.flatMap((part) => part.sweeps),
       stopping: stopping.signal,
       broadcasts,
+      metrics: new Registry(),
     };
     const beginStopping = (): void => {
       stopping.abort();

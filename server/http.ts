@@ -3,8 +3,11 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { MAX_JSON_BYTES } from '#domain/limits';
+import { MINUTE } from '#domain/time';
 import type { Context } from './common/context.ts';
 import { replyWithError } from './common/error-replies.ts';
+import { monitorRequests } from './common/monitoring.ts';
+import { guardRequests } from './common/request-guards.ts';
 import { createRouter } from './common/routing.ts';
 import { serveApp } from './common/serve-app.ts';
 import { allRoutes } from './routes/all.ts';
@@ -15,9 +18,14 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: replyWithError,
+    trustProxy: ctx.config.TRUSTED_PROXIES.length > 0 && ctx.config.TRUSTED_PROXIES,
+    // Long enough for the largest photo on a slow phone.
+    requestTimeout: 5 * MINUTE,
   });
   app.setErrorHandler(replyWithError);
   useContractSchemas(app);
+  monitorRequests(app, ctx.metrics);
+  await guardRequests(app, ctx);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
@@ -33,7 +41,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   });
   const route = createRouter(app, ctx);
   for (const routes of allRoutes) routes(route, ctx);
-  await serveApp(app);
+  await app.register(serveApp, { config: ctx.config });
   return app;
 }
 

@@ -1,21 +1,56 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { Command } from 'commander';
 import { addModerationCommands } from './cli/moderation.ts';
-import { readConfig } from './common/config.ts';
+import { type Config, readConfig } from './common/config.ts';
+import { PACKAGE_ROOT } from './common/package-root.ts';
 import { StartupError } from './db/startup-error.ts';
 
-const program = new Command('home-dinner-sharing');
-program.command('start', { isDefault: true }).action(async () => {
-  const { startServer } = await import('./start.ts');
-  const server = await startServer(readConfig(process.env));
-  console.log(`Home Dinner Sharing is at ${server.url}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
-});
+const { name, description, version } = JSON.parse(
+  readFileSync(join(PACKAGE_ROOT, 'package.json'), 'utf8'),
+) as Record<'name' | 'description' | 'version', string>;
+
+const config = (): Config => readConfig(process.env);
+
+// Each command loads its own code, so that `--help` answers at once.
+const program = new Command(name)
+  .description(`${description}\nSettings are environment variables, such as PORT and DATA_DIR.`)
+  .version(version)
+  .option('--settings <file>', 'also read settings from a file like .env.example')
+  .on('option:settings', (file: string) => process.loadEnvFile(file))
+  .showHelpAfterError('Try --help.');
+
+program
+  .command('start', { isDefault: true })
+  .description('serve the API and the app (the default)')
+  .action(async () => (await import('./cli/serve.ts')).serve(config()));
+
+program
+  .command('doctor')
+  .description('try each configured service and say what is wrong')
+  .action(async () => {
+    const { doctor } = await import('./cli/doctor.ts');
+    if (!(await doctor(config()))) process.exitCode = 1;
+  });
+
+program
+  .command('backup <file>')
+  .description('save the embedded database and its photos; stop the server first')
+  .action(async (file: string) => (await import('./cli/backup.ts')).backUp(config(), file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty DATA_DIR')
+  .action(async (file: string) => (await import('./cli/backup.ts')).restore(config(), file));
+
 addModerationCommands(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof StartupError)) throw error;
+  // A refusal by the system, such as a missing file or a taken port, explains itself too.
+  if (!(error instanceof StartupError || (error instanceof Error && 'syscall' in error)))
+    throw error;
   console.error(error.message);
-  process.exitCode = 1;
+  process.exit(1);
 }

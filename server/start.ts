@@ -3,6 +3,7 @@ import { keepWorking } from './common/background.ts';
 import type { Config } from './common/config.ts';
 import type { Context } from './common/context.ts';
 import { openContext } from './context.ts';
+import { StartupError } from './db/startup-error.ts';
 import { createHttpServer } from './http.ts';
 import { prepareSamples } from './services/demo/prepare-samples.ts';
 
@@ -22,7 +23,10 @@ export async function startServer(
   try {
     if (config.SAMPLE_DATA) await prepareSamples(ctx);
     const http = await createHttpServer(ctx);
-    await http.listen({ host: config.HOST, port: config.PORT });
+    await http.listen({ host: config.HOST, port: config.PORT }).catch((error: unknown) => {
+      if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+      throw new StartupError(`Port ${config.PORT} is taken. Set PORT to another.`);
+    });
     const working = background ? keepWorking(ctx) : undefined;
     const { port } = http.server.address() as AddressInfo;
     return {
@@ -30,7 +34,9 @@ export async function startServer(
       ctx,
       async stop() {
         beginStopping();
-        await Promise.all([http.close(), working]);
+        // A kept-alive connection would otherwise stay open long after its last reply.
+        const closingIdle = setInterval(() => http.server.closeIdleConnections(), 50);
+        await Promise.all([http.close(), working]).finally(() => clearInterval(closingIdle));
         await close();
       },
     };

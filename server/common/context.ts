@@ -1,4 +1,5 @@
 import type { EventEmitter } from 'node:events';
+import type { Registry } from 'prom-client';
 import type { Db } from '../db/schema.ts';
 import type { Chat } from '../interfaces/chat.ts';
 import type { Geocoder } from '../interfaces/geocoder.ts';
@@ -37,6 +38,7 @@ export interface Ports {
 export interface Context extends Basics, Ports {
   jobs: JobQueue<Context>;
   sweeps: Sweep[];
+  metrics: Registry;
   /** Aborted when this server begins to shut down. */
   stopping: AbortSignal;
   /** What any server has published, once its transaction has committed. */

@@ -1,4 +1,4 @@
-import { type Logger, pino } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 import type { Config } from './config.ts';
 
 export type { Logger };
@@ -15,5 +15,7 @@ function describeError(error: unknown): object {
 }
 
 export function createLogger(config: Config): Logger {
-  return pino({ level: config.LOG_LEVEL, serializers: { err: describeError } });
+  const options = { level: config.LOG_LEVEL, serializers: { err: describeError } };
+  // Buffered, so that a line for each request does not cost a system call each.
+  return pino(options, destination({ sync: false }));
 }

@@ -1,14 +1,27 @@
 import { join } from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import type { Config } from './config.ts';
+import { contentPolicy } from './content-policy.ts';
 import { notFound } from './errors.ts';
 import { PACKAGE_ROOT } from './package-root.ts';
 
-const HASHED_NAME = /-[\w-]{8}\.(js|css|woff2)(\.br|\.gz)?$/;
+const HASHED_NAME = /(\/(main|chunk|styles)|\/media\/.+)-[\w-]{8}\.\w+(\.br|\.gz)?$/;
 
 /** Serves the built app, and its page for any path that one of its screens might have. */
-export async function serveApp(app: FastifyInstance): Promise<void> {
-  await app.register(fastifyStatic, {
+export async function serveApp(
+  scope: FastifyInstance,
+  { config }: { config: Config },
+): Promise<void> {
+  await scope.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(config) },
+    // Sign-in popups report back to their opener, and map servers check the referrer's origin.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+    strictTransportSecurity: config.MODE === 'live',
+  });
+  await scope.register(fastifyStatic, {
     root: join(PACKAGE_ROOT, 'dist/app'),
     preCompressed: true,
     cacheControl: false,
@@ -18,7 +31,7 @@ export async function serveApp(app: FastifyInstance): Promise<void> {
       void reply.header('cache-control', policy);
     },
   });
-  app.setNotFoundHandler((request, reply) => {
+  scope.setNotFoundHandler((request, reply) => {
     const isScreen = request.method === 'GET' && /^\/(?!api\/)[^.?]*(\?|$)/.test(request.url);
     if (!isScreen) throw notFound();
     return reply.sendFile('index.html');

@@ -31,7 +31,17 @@ export const settingsSchema = z.object({
   DATABASE_POOL_SIZE: count(1, 200).default(10),
   SAMPLE_DATA: z.stringbool('must be on or off').optional(),
   LOG_LEVEL: choice('debug', 'info', 'warn', 'error', 'silent').optional(),
-  TRUSTED_PROXIES: commaList.default([]),
+  TRUSTED_PROXIES: commaList
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'must list addresses or ranges such as 10.0.0.0/8',
+        ),
+      ),
+    )
+    .default([]),
+  REQUESTS_PER_IP: count(1, 100_000_000).default(3000),
   POSTING_COUNTRIES: commaList
     .pipe(z.array(z.string().toUpperCase().length(2, 'must be two-letter country codes')))
     .optional(),

@@ -11,6 +11,7 @@ import { money } from './migrations/08-money.ts';
 import { chat } from './migrations/09-chat.ts';
 import { simulator } from './migrations/10-simulator.ts';
 import type { Db } from './schema.ts';
+import { StartupError } from './startup-error.ts';
 
 /** A released script never changes: add another. A blank or unindented line follows each `;`. */
 export const MIGRATIONS: Record<string, string> = {
@@ -37,12 +38,31 @@ function toMigration(script: string): Migration {
   };
 }
 
+/** The migrations that a database has had, oldest first. One from a newer release is refused. */
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const found = await sql`select from pg_class where oid = to_regclass('kysely_migration')`.execute(
+    db,
+  );
+  if (found.rows.length === 0) return [];
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from kysely_migration order by name`.execute(db);
+  const unknown = rows.find(({ name }) => !(name in MIGRATIONS));
+  if (unknown) {
+    throw new StartupError(
+      `This database is newer than this program: it has had migration ${unknown.name}. Upgrade the program.`,
+    );
+  }
+  return rows.map(({ name }) => name);
+}
+
 /** Safe to run from several servers at once: Kysely holds an advisory lock. */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(db: Db, upTo?: string): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, script]) => [name, toMigration(script)]),
   );
   const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const migrator = new Migrator({ db, provider });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw new Error('The database could not be migrated.', { cause: error });
 }

@@ -68,6 +68,7 @@ interface Description {
   get: (paging: RequestParts['query']) => Promise<unknown>;
   refreshOn: Topic[];
   toSaved: (value: unknown) => unknown;
+  isPinned: boolean;
 }
 
 function describe<Name extends Read>(
@@ -81,6 +82,7 @@ function describe<Name extends Read>(
   const parts = input as () => RequestParts | undefined;
   return {
     refreshOn,
+    isPinned: save === 'everything',
     key: () => {
       const wanted = parts();
       return wanted && prepareRequest(name, wanted).path;

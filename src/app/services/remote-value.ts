@@ -15,6 +15,7 @@ export interface RemoteSource<Value> {
   refreshOn: readonly Topic[];
   /** The part of a value that the device may keep. */
   toSaved: (value: Value) => unknown;
+  isPinned: boolean;
 }
 
 /** A write and the server's echo of it arrive close together; one fetch serves both. */
@@ -99,6 +100,7 @@ export class RemoteValue<Value> implements Query<Value> {
   #settle(key: string, value: Value | undefined, failure: ApiError | undefined): void {
     this.#value.set(value);
     this.#failure.set(failure);
-    this.#cache.write(key, value === undefined ? value : this.#source.toSaved(value));
+    const { toSaved, isPinned } = this.#source;
+    this.#cache.write(key, value === undefined ? value : toSaved(value), isPinned);
   }
 }

@@ -14,10 +14,10 @@ export class ReplyCache {
     return this.#session.read(`cache/${key}`);
   }
 
-  /** Keeps a reply, or forgets it when it is `undefined`. */
-  write(key: string, value: unknown): void {
+  /** Keeps a reply, or forgets it when it is `undefined`. A pinned one never makes way for others. */
+  write(key: string, value: unknown, isPinned: boolean): void {
     this.#inTurn(async (keys) => {
-      const newestFirst = [key, ...keys.filter((other) => other !== key)];
+      const newestFirst = isPinned ? keys : [key, ...keys.filter((other) => other !== key)];
       await this.#forget(newestFirst.slice(MAX_ENTRIES));
       await this.#session.write(`cache/${key}`, value);
       return newestFirst.slice(0, MAX_ENTRIES);

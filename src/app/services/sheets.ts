@@ -18,6 +18,7 @@ export class Sheets {
   readonly #injector = inject(Injector);
   readonly #dialogs = inject(Dialogs);
   readonly #open: OpenSheet[] = [];
+  readonly #shown = new Set<Type<unknown>>();
 
   constructor() {
     addEventListener('popstate', () => void this.#closeAbove(depthInHistory()));
@@ -28,6 +29,13 @@ export class Sheets {
     component: Type<Sheet>,
     inputs: Inputs<Sheet> = {},
   ): Promise<Result | undefined> {
+    // A double tap asks twice.
+    if (this.#shown.has(component)) return undefined;
+    this.#shown.add(component);
+    return this.#present<Result>(component, inputs).finally(() => this.#shown.delete(component));
+  }
+
+  async #present<Result>(component: Type<unknown>, inputs: object): Promise<Result | undefined> {
     const { ModalController } = await import('@ionic/angular/modal-controller');
     const modal = await this.#injector
       .get(ModalController)
@@ -49,6 +57,15 @@ export class Sheets {
     const sheet = this.#open.at(-1);
     await sheet?.modal.dismiss(result, 'done');
     await sheet?.closed;
+  }
+
+  /** Dismisses every sheet. False if someone chose to keep one, for what they had typed in it. */
+  async closeAll(): Promise<boolean> {
+    for (const { modal, closed } of this.#open.toReversed()) {
+      if (!(await modal.dismiss()) && modal.isConnected) return false;
+      await closed;
+    }
+    return true;
   }
 
   /** Called by a sheet with a form, so that a stray tap or Back cannot lose what was typed. */
