@@ -10,6 +10,13 @@ export const RESERVATION_STATUSES = [
 ] as const;
 export type ReservationStatus = (typeof RESERVATION_STATUSES)[number];
 
+/** These keep portions from others, and can still be cancelled. */
+export const LIVE_RESERVATION_STATUSES = ['pending_payment', 'confirmed'] as const;
+
+export function isLiveReservation(status: ReservationStatus): boolean {
+  return LIVE_RESERVATION_STATUSES.some((live) => live === status);
+}
+
 /** Why a reservation ended without a dinner. It stays visible after the refund. */
 export const END_REASONS = [
   'declined',
@@ -28,8 +35,9 @@ export type Effect =
 
 export interface Transition {
   from: readonly ReservationStatus[];
-  to: ReservationStatus;
-  actor: 'diner' | 'cook' | 'provider' | 'clock';
+  /** Left out, the status stays as it is. */
+  to?: ReservationStatus;
+  actor: 'diner' | 'cook' | 'provider' | 'clock' | 'operator';
   reason?: EndReason;
   effects: readonly Effect[];
 }
@@ -50,7 +58,7 @@ export const TRANSITIONS = {
   replace: endHold('diner', 'replaced'),
   expire: endHold('clock', 'expired'),
   withdraw: endHold('cook', 'withdrawn'),
-  pay_late: { from: ['cancelled'], to: 'cancelled', actor: 'provider', effects: ['refund'] },
+  pay_late: { from: ['cancelled'], actor: 'provider', effects: ['refund'] },
   diner_cancel: {
     from: ['confirmed'],
     to: 'cancelled_by_diner',
@@ -72,18 +80,37 @@ export const TRANSITIONS = {
     reason: 'cook_cancelled',
     effects: ['restore_portions', 'refund', 'notify_diner'],
   },
+  remove_diner: {
+    from: ['confirmed'],
+    to: 'cancelled_by_diner',
+    actor: 'operator',
+    reason: 'withdrawn',
+    effects: ['restore_portions', 'refund', 'notify_cook'],
+  },
   pick_up: {
     from: ['confirmed'],
     to: 'picked_up',
     actor: 'cook',
     effects: ['cook_earns', 'notify_diner'],
   },
-  miss: { from: ['confirmed'], to: 'no_show', actor: 'clock', effects: ['cook_earns'] },
+  miss: {
+    from: ['confirmed'],
+    to: 'no_show',
+    actor: 'clock',
+    effects: ['cook_earns', 'notify_diner'],
+  },
+  /** The dinner is off, so a diner who cancelled late has cost the cook nothing. */
+  waive_late_charge: { from: ['cancelled_by_diner'], actor: 'cook', effects: ['refund'] },
+  grant_refund: {
+    from: ['picked_up', 'no_show', 'cancelled_by_diner'],
+    actor: 'operator',
+    effects: ['refund', 'notify_cook'],
+  },
   refund_accepted: {
     from: ['picked_up', 'no_show', 'cancelled', 'cancelled_by_diner', 'cancelled_by_cook'],
     to: 'refunded',
     actor: 'provider',
-    effects: ['notify_diner'],
+    effects: [],
   },
 } as const satisfies Record<string, Transition>;
 

@@ -19,6 +19,20 @@ export const cardNumber = z
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{12,19}$/, 'Enter the long number on the card.');
 
+const testCardInput = z.object({
+  paymentIntentId: z.string().regex(/^[\w-]{1,100}$/),
+  cardNumber,
+  /** The 3-D Secure answer, after `requires_challenge`. */
+  challengeCode: z.string().max(10).optional(),
+});
+export type TestCardInput = z.output<typeof testCardInput>;
+
+const testCardResult = z.object({
+  status: z.enum(['succeeded', 'requires_challenge', 'declined']),
+  message: z.string().optional(),
+});
+export type TestCardResult = z.output<typeof testCardResult>;
+
 export const paymentEndpoints = {
   'POST /reservations/:id/payment': {
     summary: 'Choose a slot and get the intent to pay. Repeating the call gives the same intent',
@@ -34,16 +48,8 @@ export const paymentEndpoints = {
   'POST /demo/pay': {
     summary: 'Pay a simulated intent with a test card',
     demoOnly: true,
-    body: z.object({
-      paymentIntentId: z.string().regex(/^[\w-]{1,100}$/),
-      cardNumber,
-      /** The 3-D Secure answer, after `requires_challenge`. */
-      challengeCode: z.string().max(10).optional(),
-    }),
-    output: z.object({
-      status: z.enum(['succeeded', 'requires_challenge', 'declined']),
-      message: z.string().optional(),
-    }),
+    body: testCardInput,
+    output: testCardResult,
   },
   'POST /webhooks/payments': {
     summary: "The payment provider's signed events",

@@ -1,1 +1,58 @@
-export interface Payments {}
+import type { TestCardInput, TestCardResult } from '#domain/api/payments';
+import type { DisputeStatus, IntentStatus, RefundStatus } from '#domain/provider-statuses';
+
+/** The same `requestId` always means the same thing, however often it is sent. */
+export interface MoneyRequest {
+  requestId: string;
+  amountMinor: number;
+  currency: string;
+}
+
+export interface Intent {
+  id: string;
+  clientSecret: string;
+  status: IntentStatus;
+  capturedMinor: number;
+  currency: string;
+}
+
+export interface ProviderRefund {
+  /** Null if the provider refused to make one. */
+  id: string | null;
+  status: RefundStatus;
+}
+
+export interface Dispute {
+  id: string;
+  intentId: string;
+  amountMinor: number;
+  status: DisputeStatus;
+}
+
+export interface Webhook {
+  body: Uint8Array;
+  headers: Record<string, string | string[] | undefined>;
+}
+
+/** Only what to look at: events repeat and arrive out of order, so their contents are not used. */
+export interface ProviderEvent {
+  about: 'intent' | 'refund' | 'dispute' | 'transfer';
+  id: string;
+}
+
+/** Card payments. A call that rejects may still have had its effect. */
+export interface Payments {
+  createIntent(request: MoneyRequest): Promise<Intent>;
+  getIntent(id: string): Promise<Intent>;
+  /** Gives the intent as it then stands, which is not cancelled if it was too late for that. */
+  cancelIntent(id: string): Promise<Intent>;
+  refund(request: MoneyRequest & { intentId: string }): Promise<ProviderRefund>;
+  getRefund(id: string): Promise<ProviderRefund>;
+  getDispute(id: string): Promise<Dispute>;
+  recentDisputes(): Promise<Dispute[]>;
+  /** Refuses a forged, stale or malformed webhook. Gives nothing for an event that we don't use. */
+  readWebhook(webhook: Webhook): ProviderEvent | undefined;
+  /** Only the simulator has this. It gives the webhook that a provider would send. */
+  payWithTestCard?(input: TestCardInput): Promise<TestCardResult & { webhook: Webhook }>;
+  probe(): Promise<void>;
+}

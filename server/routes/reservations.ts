@@ -1,3 +1,37 @@
 import type { Routes } from '../common/routing.ts';
+import { cancelListing } from '../services/cancellations/cancel-listing.ts';
+import { cancelReservation, releaseHold } from '../services/cancellations/cancel-reservation.ts';
+import { changeHold } from '../services/reservations/change-hold.ts';
+import { pickUp } from '../services/reservations/pick-up.ts';
+import {
+  getReservation,
+  listDiners,
+  listReservations,
+} from '../services/reservations/read-reservations.ts';
+import { reportProblem } from '../services/reservations/report-problem.ts';
+import { reserve } from '../services/reservations/reserve.ts';
 
-export const reservationRoutes: Routes = () => undefined;
+export const reservationRoutes: Routes = (route, ctx) => {
+  route('POST /reservations', ({ userId, body }) => reserve(ctx, userId, body));
+  route('GET /reservations', ({ userId, query }) => listReservations(ctx, userId, query));
+  route('GET /reservations/:id', ({ userId, params }) => getReservation(ctx, userId, params.id));
+  route('PATCH /reservations/:id', ({ userId, params, body }) =>
+    changeHold(ctx, userId, params.id, body.portions),
+  );
+  route('POST /reservations/:id/release', ({ userId, params }) =>
+    releaseHold(ctx, userId, params.id),
+  );
+  route('POST /reservations/:id/cancel', ({ userId, params, body }) =>
+    cancelReservation(ctx, userId, params.id, body.acceptNoRefund),
+  );
+  route('POST /reservations/:id/pickup', ({ userId, params, body }) =>
+    pickUp(ctx, userId, params.id, body.code),
+  );
+  route('POST /reservations/:id/problem', ({ userId, params, body }) =>
+    reportProblem(ctx, userId, params.id, body),
+  );
+  route('GET /listings/:id/reservations', ({ userId, params, query }) =>
+    listDiners(ctx, userId, params.id, query),
+  );
+  route('POST /listings/:id/cancel', ({ userId, params }) => cancelListing(ctx, userId, params.id));
+};

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 import type { Allergen } from '#domain/allergens';
-import type { EndReason, ReservationStatus } from '#domain/reservation-machine';
+import type { EndReason, ReservationEvent, ReservationStatus } from '#domain/reservation-machine';
 
 export interface ReservationTable {
   id: Generated<string>;
@@ -13,16 +13,40 @@ export interface ReservationTable {
   currency: string;
   status: ReservationStatus;
   endReason: EndReason | null;
+  /** Counts changes of the amount, each of which needs an intent of its own. */
+  priceVersion: Generated<number>;
+  /** The intent for the present amount. Earlier ones are in `payments`. */
   paymentIntentId: string | null;
   pickupCode: string;
+  codeFailures: Generated<number>;
+  codeLockedUntil: Date | null;
   pickupSlot: Date | null;
   allergensAdded: Generated<Allergen[]>;
   holdExpiresAt: Date;
+  remindAt: Date | null;
   createdAt: Date;
   confirmedAt: Date | null;
   pickedUpAt: Date | null;
+  /** When it got its `endReason`. */
+  endedAt: Date | null;
+  /** An open problem holds the cook's earnings. */
+  problem: 'open' | 'decided' | null;
+  /** Set while the cook has earned this reservation's money; a refund clears it. */
+  releaseAt: Date | null;
+  releasedAt: Date | null;
+}
+
+export interface ReservationHistoryTable {
+  id: Generated<number>;
+  reservationId: string;
+  event: ReservationEvent | 'hold';
+  /** The status after the event. */
+  status: ReservationStatus;
+  createdAt: Date;
 }
 
 export interface ReservationTables {
   reservations: ReservationTable;
+  reservationHistory: ReservationHistoryTable;
+  reservingPauses: { userId: string; endsAt: Date };
 }

@@ -1,0 +1,10 @@
+/** A `declined` intent can still be paid, and a `processing` one cannot be cancelled. */
+export type IntentStatus = 'awaiting' | 'declined' | 'processing' | 'succeeded' | 'cancelled';
+
+/** An `accepted` refund counts as done, but can fail until it is `settled`. */
+export type RefundStatus = 'pending' | 'accepted' | 'settled' | 'failed';
+
+export type DisputeStatus = 'open' | 'won' | 'lost';
+
+/** A `paid` transfer can still fail, when the cook's bank sends the money back. */
+export type TransferStatus = 'pending' | 'paid' | 'failed';

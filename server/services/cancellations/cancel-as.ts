@@ -1,0 +1,73 @@
+import { links } from '#domain/links';
+import { cancelsForFree, REFUNDED_CANCELLATIONS } from '#domain/reservation-terms';
+import { after, before } from '#domain/time';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import type { Trx } from '../../db/schema.ts';
+import { addToInbox } from '../inbox/add-to-inbox.ts';
+import { notify } from '../notices/notify.ts';
+import { advance } from '../reservations/advance.ts';
+import type { Locked } from '../reservations/lock.ts';
+
+/** Each takes a hold or a confirmed reservation. */
+export async function cancelAsCook(ctx: Context, trx: Trx, reservation: Locked): Promise<void> {
+  await advance(
+    ctx,
+    trx,
+    reservation,
+    reservation.status === 'confirmed' ? 'cook_cancel' : 'withdraw',
+  );
+}
+
+/** The caller has locked the diner, so that their cancellations are counted one at a time. */
+export async function cancelAsDiner(
+  ctx: Context,
+  trx: Trx,
+  reservation: Locked,
+  acceptNoRefund: boolean,
+): Promise<void> {
+  if (reservation.status === 'pending_payment') {
+    await advance(ctx, trx, reservation, 'dismiss');
+  } else if (cancelsForFree(reservation, ctx.clock.now())) {
+    await advance(ctx, trx, reservation, 'diner_cancel');
+    if (reservation.allergensAdded.length === 0) await pauseIfHabitual(ctx, trx, reservation);
+  } else if (acceptNoRefund) {
+    await advance(ctx, trx, reservation, 'diner_cancel_late');
+  } else {
+    throw new AppError('no_refund');
+  }
+}
+
+/** Cancelling because the cook added an allergen is never held against a diner. */
+async function pauseIfHabitual(ctx: Context, trx: Trx, { id, dinerId }: Locked): Promise<void> {
+  const now = ctx.clock.now();
+  const recent = await trx
+    .selectFrom('reservations')
+    .select(['id', 'listingId', 'endedAt'])
+    .where((eb) => eb.and({ dinerId, endReason: 'diner_cancelled' }))
+    .where('endedAt', '>', before(now, REFUNDED_CANCELLATIONS.within))
+    .where(({ fn }) => fn('cardinality', ['allergensAdded']), '=', 0)
+    .execute();
+  if (recent.length < REFUNDED_CANCELLATIONS.max) return;
+
+  const endsAt = after(now, REFUNDED_CANCELLATIONS.pause);
+  await trx
+    .insertInto('reservingPauses')
+    .values({ userId: dinerId, endsAt })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ endsAt }))
+    .execute();
+  await addToInbox(ctx, trx, {
+    kind: 'cancellations',
+    subjectId: dinerId,
+    targetType: 'user',
+    targetId: dinerId,
+    reason: `Paid, was given the address and cancelled for a refund ${recent.length} times in a week.`,
+    copy: { reservations: recent },
+  });
+  await notify(ctx, trx, [dinerId], {
+    kind: 'account',
+    title: 'Reserving is paused for a day',
+    body: `You've cancelled ${recent.length} paid reservations this week. Your refunds still stand.`,
+    link: links.reservation(id),
+  });
+}

@@ -1,0 +1,51 @@
+import { links } from '#domain/links';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import type { Trx } from '../../db/schema.ts';
+import { book } from '../earnings/ledger.ts';
+import { notify } from '../notices/notify.ts';
+import { advance } from '../reservations/advance.ts';
+import { lockReservation } from '../reservations/lock.ts';
+
+/** The operator sides with the diner. Earnings that were already released are taken back. */
+export async function refundHeld(ctx: Context, trx: Trx, reservationId: string): Promise<void> {
+  const reservation = await lockReservation(trx, reservationId);
+  if (reservation.status === 'confirmed') await advance(ctx, trx, reservation, 'cook_cancel');
+  else if (reservation.releaseAt) await advance(ctx, trx, reservation, 'grant_refund');
+  else throw new AppError('conflict', 'That reservation was never paid, or is already refunded.');
+}
+
+/** The operator sides with the cook. A card dispute goes on holding until the bank decides. */
+export async function releaseHeld(ctx: Context, trx: Trx, reservationId: string): Promise<void> {
+  const { id, problem, releaseAt, cookId, dinerId, dishName } = await lockReservation(
+    trx,
+    reservationId,
+  );
+  if (problem !== 'open') {
+    throw new AppError(
+      'conflict',
+      "No reported problem holds those earnings. A card dispute ends with the bank's decision.",
+    );
+  }
+  await trx
+    .updateTable('reservations')
+    .set({ problem: 'decided', releasedAt: releaseAt && ctx.clock.now() })
+    .where('id', '=', id)
+    .execute();
+  await book(ctx, trx, id, 'release');
+  const title = 'We looked into the problem';
+  await notify(ctx, trx, [cookId], {
+    kind: 'money',
+    title,
+    body: `Your earnings for ${dishName} are no longer on hold.`,
+    link: links.earnings,
+  });
+  await notify(ctx, trx, [dinerId], {
+    kind: 'money',
+    title,
+    body: `We have decided not to refund ${dishName}. Contact us if you disagree.`,
+    link: links.reservation(id),
+  });
+  await publish(trx, changed('earnings', cookId));
+}

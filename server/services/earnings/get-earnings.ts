@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import type { Earnings } from '#domain/api/earnings';
+import { localDay } from '#domain/pickup-window';
+import { before, DAY } from '#domain/time';
+import type { Context } from '../../common/context.ts';
+import { balancesOf, IS_COOKS_MONEY, ledgerTotal } from './balances.ts';
+
+const WEEKS_SHOWN = 8;
+const WEEK = 7 * DAY;
+
+export async function getEarnings(ctx: Context, cookId: string): Promise<Earnings> {
+  const { db } = ctx;
+  const now = ctx.clock.now();
+  const [balances, earned, { timeZone, label, isPaused }] = await Promise.all([
+    balancesOf(db, cookId),
+    earnedByWeek(ctx, cookId, before(now, (WEEKS_SHOWN + 1) * WEEK)),
+    db
+      .selectFrom('users')
+      .leftJoin('addresses', 'addresses.userId', 'users.id')
+      .leftJoin('payoutAccounts', 'payoutAccounts.userId', 'users.id')
+      .select(['addresses.timeZone', 'payoutAccounts.label', 'payoutAccounts.isPaused'])
+      .where('users.id', '=', cookId)
+      .executeTakeFirstOrThrow(),
+  ]);
+  const mondays = recentMondays(localDay(now, timeZone ?? 'UTC'));
+  return {
+    balances,
+    weeks: balances.flatMap(({ currency }) =>
+      mondays.map((weekStart) => {
+        const week = earned.find((row) => row.currency === currency && row.weekStart === weekStart);
+        return { currency, weekStart, earnedMinor: week?.earnedMinor ?? 0 };
+      }),
+    ),
+    payoutAccount: label === null ? null : { label, status: isPaused ? 'paused' : 'active' },
+  };
+}
+
+function recentMondays(today: string): string[] {
+  const day = new Date(today);
+  const monday = before(day, ((day.getUTCDay() + 6) % 7) * DAY);
+  return Array.from({ length: WEEKS_SHOWN }, (_, weeksAgo) =>
+    localDay(before(monday, weeksAgo * WEEK), 'UTC'),
+  ).reverse();
+}
+
+/** Earnings count towards the week of their dinner, where it was cooked. */
+function earnedByWeek({ db }: Context, cookId: string, since: Date): Promise<Earnings['weeks']> {
+  return db
+    .selectFrom('listings')
+    .innerJoin('reservations', 'reservations.listingId', 'listings.id')
+    .innerJoin('ledger', 'ledger.reservationId', 'reservations.id')
+    .select([
+      'ledger.currency',
+      sql<string>`to_char(date_trunc('week', pickup_start at time zone time_zone), 'YYYY-MM-DD')`.as(
+        'weekStart',
+      ),
+      ledgerTotal('pending', 'available').as('earnedMinor'),
+    ])
+    .where('listings.cookId', '=', cookId)
+    .where('listings.createdAt', '>', since)
+    .where(IS_COOKS_MONEY)
+    .groupBy(['ledger.currency', 'weekStart'])
+    .execute();
+}

@@ -1,0 +1,42 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '#domain/time';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import { addToInbox, type InboxItem } from '../inbox/add-to-inbox.ts';
+
+/** With the queue's growing pauses, this is about half an hour of trying. */
+export const MONEY_JOB_RETRIES = 8;
+const PATIENCE = 3 * SECOND;
+
+/** For a call that someone is waiting on: a provider's failure becomes "try again". */
+export async function orUnavailable<Result>(ctx: Context, call: Promise<Result>): Promise<Result> {
+  try {
+    return await call;
+  } catch (err) {
+    if (err instanceof AppError) throw err;
+    ctx.log.warn({ err }, 'A call to the payment provider failed');
+    throw new AppError('unavailable');
+  }
+}
+
+/** For work that a job or reconciliation will do anyway: waits a little, and never fails. */
+export async function tryBriefly(ctx: Context, work: Promise<unknown>): Promise<void> {
+  const tried = work.catch((err: unknown) => {
+    ctx.log.warn({ err }, 'A call to the payment provider failed, and will be made again');
+  });
+  await Promise.race([tried, sleep(PATIENCE, undefined, { ref: false })]);
+}
+
+/** Tells the operator of a job that ran out of tries, unless they have yet to deal with it. */
+export async function reportStuck(
+  ctx: Context,
+  item: Pick<InboxItem, 'targetType' | 'targetId' | 'reason'>,
+): Promise<void> {
+  const known = await ctx.db
+    .selectFrom('reports')
+    .select('id')
+    .where((eb) => eb.and({ kind: 'money_job', targetId: item.targetId }))
+    .where('resolvedAt', 'is', null)
+    .executeTakeFirst();
+  if (!known) await addToInbox(ctx, ctx.db, { kind: 'money_job', ...item });
+}

@@ -1,0 +1,88 @@
+import { links } from '#domain/links';
+import { formatMoney } from '#domain/money';
+import type { DisputeStatus } from '#domain/provider-statuses';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import type { Trx } from '../../db/schema.ts';
+import type { Dispute } from '../../interfaces/payments.ts';
+import { book } from '../earnings/ledger.ts';
+import { addToInbox } from '../inbox/add-to-inbox.ts';
+import { notify } from '../notices/notify.ts';
+import { type Locked, lockReservation } from '../reservations/lock.ts';
+import { SYNC_REFUND } from '../reservations/money-jobs.ts';
+import { restartRefund } from './retry-refund.ts';
+import { syncPayment } from './sync-payment.ts';
+
+const NEWS: Record<DisputeStatus, [title: string, consequence: string]> = {
+  open: ['A payment is disputed', 'are on hold until their bank decides'],
+  won: ['A dispute was settled in your favour', 'are yours again'],
+  lost: ['A dispute was lost', 'have been taken off your balance'],
+};
+
+/** Holds, frees or takes back a reservation's earnings, as its card dispute now stands. */
+export async function applyDispute(ctx: Context, dispute: Dispute): Promise<void> {
+  const { id, intentId, amountMinor, status } = dispute;
+  // The dispute may be the first that we hear of the payment.
+  await syncPayment(ctx, intentId);
+  const payment = await ctx.db
+    .selectFrom('payments')
+    .select('reservationId')
+    .where('intentId', '=', intentId)
+    .executeTakeFirst();
+  if (!payment) return;
+
+  await ctx.db.transaction().execute(async (trx) => {
+    const reservation = await lockReservation(trx, payment.reservationId);
+    const known = await trx
+      .selectFrom('disputes')
+      .select('status')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (known?.status === status) return;
+    await trx
+      .insertInto('disputes')
+      .values({ id, intentId, amountMinor, status, createdAt: ctx.clock.now() })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ amountMinor, status }))
+      .execute();
+    const refundId = status !== 'open' && (await restartRefund(ctx, trx, intentId));
+    if (refundId) await ctx.jobs.enqueue(trx, SYNC_REFUND, { refundId });
+    await book(ctx, trx, reservation.id, `dispute_${status}`);
+    if (!known) await tellOperator(ctx, trx, reservation, dispute);
+    await tellCook(ctx, trx, reservation, dispute);
+  });
+}
+
+async function tellOperator(
+  ctx: Context,
+  trx: Trx,
+  reservation: Locked,
+  dispute: Dispute,
+): Promise<void> {
+  const amount = formatMoney(dispute.amountMinor, reservation.currency);
+  await addToInbox(ctx, trx, {
+    kind: 'dispute',
+    subjectId: reservation.dinerId,
+    targetType: 'reservation',
+    targetId: reservation.id,
+    reason: `The diner's bank disputes ${amount}. Answer it in the payment provider's console.`,
+    copy: { dispute, status: reservation.status, pickedUpAt: reservation.pickedUpAt },
+  });
+}
+
+async function tellCook(
+  ctx: Context,
+  trx: Trx,
+  { cookId, dishName, status, releaseAt, paymentIntentId }: Locked,
+  dispute: Dispute,
+): Promise<void> {
+  const hasStake = paymentIntentId === dispute.intentId && (status === 'confirmed' || releaseAt);
+  if (!hasStake) return;
+  const [title, consequence] = NEWS[dispute.status];
+  await notify(ctx, trx, [cookId], {
+    kind: 'money',
+    title,
+    body: `A diner disputed their card payment for ${dishName}. Those earnings ${consequence}.`,
+    link: links.earnings,
+  });
+  await publish(trx, changed('earnings', cookId));
+}

@@ -1,0 +1,87 @@
+import { sql } from 'kysely';
+import { type Allergen, allergensToWarnOf } from '#domain/allergens';
+import type { PaymentInput, PaymentIntent } from '#domain/api/payments';
+import { pickupSlots } from '#domain/pickup-slots';
+import type { PickupWindow } from '#domain/pickup-window';
+import { after, MINUTE } from '#domain/time';
+import type { Context } from '../../common/context.ts';
+import { AppError, invalidField } from '../../common/errors.ts';
+import type { Intent } from '../../interfaces/payments.ts';
+import { orUnavailable } from '../earnings/provider-calls.ts';
+import { requireLiveHold } from '../reservations/change-hold.ts';
+import { lockReservation, requireRole } from '../reservations/lock.ts';
+
+/** Gives the one intent for a hold's present amount, also when it has just been paid. */
+export async function startPayment(
+  ctx: Context,
+  dinerId: string,
+  id: string,
+  input: PaymentInput,
+): Promise<PaymentIntent> {
+  await requireRole(ctx.db, id, dinerId, 'diner');
+  const hold = await ctx.db
+    .selectFrom('reservations')
+    .innerJoin('listings', 'listings.id', 'reservations.listingId')
+    .innerJoin('users', 'users.id', 'reservations.dinerId')
+    .selectAll('reservations')
+    .select(['pickupStart', 'pickupEnd', 'avoidAllergens'])
+    .select(sql<Allergen[]>`dish_snapshot -> 'allergens'`.as('allergens'))
+    .where('reservations.id', '=', id)
+    .executeTakeFirstOrThrow();
+  const { paymentIntentId, priceVersion, amountMinor, currency } = hold;
+  if (paymentIntentId && hold.status === 'confirmed') {
+    return toReply(await orUnavailable(ctx, ctx.payments.getIntent(paymentIntentId)));
+  }
+  const now = ctx.clock.now();
+  requireLiveHold(hold, now);
+  const pickupSlot = chooseSlot(hold, input.pickupSlot, now);
+  const warnings = allergensToWarnOf(hold.allergens, hold.avoidAllergens);
+  if (warnings.some((allergen) => !input.acknowledgedAllergens.includes(allergen))) {
+    throw new AppError('allergens_unacknowledged');
+  }
+
+  const intent = await orUnavailable(
+    ctx,
+    paymentIntentId
+      ? ctx.payments.getIntent(paymentIntentId)
+      : ctx.payments.createIntent({ requestId: `${id}-${priceVersion}`, amountMinor, currency }),
+  );
+  // Nobody can pay an intent without its secret, so one that is not recorded here is harmless.
+  await ctx.db.transaction().execute(async (trx) => {
+    const current = await lockReservation(trx, id);
+    if (current.priceVersion !== priceVersion) throw new AppError('conflict');
+    if (current.status === 'confirmed') return;
+    requireLiveHold(current, now);
+    await trx
+      .with('payment', (db) =>
+        db
+          .insertInto('payments')
+          .values({
+            intentId: intent.id,
+            reservationId: id,
+            status: 'open',
+            currency,
+            createdAt: now,
+            checkAt: after(now, MINUTE),
+          })
+          .onConflict((conflict) => conflict.doNothing()),
+      )
+      .updateTable('reservations')
+      .set({ paymentIntentId: intent.id, pickupSlot })
+      .where('id', '=', id)
+      .execute();
+  });
+  return toReply(intent);
+}
+
+function toReply({ id, clientSecret }: Intent): PaymentIntent {
+  return { paymentIntentId: id, clientSecret };
+}
+
+function chooseSlot(window: PickupWindow, wanted: Date | undefined, now: Date): Date {
+  const slot = pickupSlots(window, now).find(
+    ({ start }) => !wanted || start.getTime() === wanted.getTime(),
+  );
+  if (slot) return slot.start;
+  throw invalidField('pickupSlot', 'That pickup time is not available. Choose another.');
+}

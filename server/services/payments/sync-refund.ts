@@ -1,0 +1,117 @@
+import type { Selectable } from 'kysely';
+import { links } from '#domain/links';
+import { formatMoney } from '#domain/money';
+import { transitionFor } from '#domain/reservation-machine';
+import type { Job } from '../../common/background.ts';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import type { Trx } from '../../db/schema.ts';
+import type { RefundTable } from '../../db/tables/money.ts';
+import type { ProviderRefund } from '../../interfaces/payments.ts';
+import { hasOpenDispute } from '../earnings/disputed.ts';
+import { MONEY_JOB_RETRIES, reportStuck } from '../earnings/provider-calls.ts';
+import { addToInbox } from '../inbox/add-to-inbox.ts';
+import { notify } from '../notices/notify.ts';
+import { advance } from '../reservations/advance.ts';
+import { type Locked, lockReservation } from '../reservations/lock.ts';
+import { SYNC_REFUND } from '../reservations/money-jobs.ts';
+
+type Refund = Selectable<RefundTable>;
+
+export const syncRefundJob: Job<{ refundId: string }> = {
+  name: SYNC_REFUND.name,
+  retries: MONEY_JOB_RETRIES,
+  run: (ctx, { refundId }) => syncRefund(ctx, refundId),
+  giveUp: (ctx, { refundId }) =>
+    reportStuck(ctx, {
+      targetType: 'refund',
+      targetId: refundId,
+      reason: 'The payment provider keeps failing to make or confirm this refund.',
+    }),
+};
+
+/** Sends a refund if that is still to do, and records what has become of it. */
+export async function syncRefund(ctx: Context, id: string): Promise<void> {
+  // While a charge is disputed its refund waits: the diner's bank may give the money back first.
+  const refund = await ctx.db
+    .updateTable('refunds')
+    .set(({ fn, val }) => ({ sentAt: fn.coalesce('sentAt', val(ctx.clock.now())) }))
+    .where('id', '=', id)
+    .where('checkAt', 'is not', null)
+    .where((eb) => eb('sentAt', 'is not', null).or(eb.not(hasOpenDispute('refunds.intentId'))))
+    .returningAll()
+    .executeTakeFirst();
+  if (!refund) return;
+  const answer = await askProvider(ctx, refund);
+  await ctx.db.transaction().execute((trx) => record(ctx, trx, refund, answer));
+}
+
+function askProvider(ctx: Context, refund: Refund): Promise<ProviderRefund> {
+  const { id, attempt, intentId, amountMinor, currency, providerId } = refund;
+  if (amountMinor === 0) return Promise.resolve({ id: null, status: 'settled' });
+  if (providerId) return ctx.payments.getRefund(providerId);
+  return ctx.payments.refund({ requestId: `${id}-${attempt}`, intentId, amountMinor, currency });
+}
+
+async function record(
+  ctx: Context,
+  trx: Trx,
+  asked: Refund,
+  answer: ProviderRefund,
+): Promise<void> {
+  const reservation = await lockReservation(trx, asked.reservationId);
+  const before = await trx
+    .selectFrom('refunds')
+    .selectAll()
+    .where('id', '=', asked.id)
+    .executeTakeFirstOrThrow();
+  // Another server may have recorded a later answer than this one.
+  const isStale = before.attempt !== asked.attempt || (before.providerId && !answer.id);
+  if (isStale || !before.checkAt) return;
+  const outcome = answer.status === 'failed' ? 'failed' : 'done';
+  const status = answer.status === 'pending' ? before.status : outcome;
+  const isFinal = answer.status === 'failed' || answer.status === 'settled';
+  await trx
+    .updateTable('refunds')
+    .set({ status, providerId: answer.id, ...(isFinal && { checkAt: null }) })
+    .where('id', '=', asked.id)
+    .execute();
+  if (status === before.status) return;
+  await (status === 'done' ? finish : reportFailure)(ctx, trx, before, reservation);
+  await publish(trx, changed('reservations', reservation.dinerId, reservation.cookId));
+}
+
+async function finish(ctx: Context, trx: Trx, refund: Refund, reservation: Locked): Promise<void> {
+  const isOwnCharge = refund.intentId === reservation.paymentIntentId;
+  if (isOwnCharge && transitionFor(reservation.status, 'refund_accepted')) {
+    await advance(ctx, trx, reservation, 'refund_accepted');
+  }
+  if (refund.amountMinor === 0) return;
+  await notify(ctx, trx, [reservation.dinerId], {
+    kind: 'money',
+    title: `${formatMoney(refund.amountMinor, refund.currency)} refunded`,
+    body: `Your payment for ${reservation.dishName} is on its way back to your card.`,
+    link: links.reservation(reservation.id),
+  });
+}
+
+async function reportFailure(
+  ctx: Context,
+  trx: Trx,
+  { id, amountMinor, currency, intentId }: Refund,
+  reservation: Locked,
+): Promise<void> {
+  await addToInbox(ctx, trx, {
+    kind: 'money_job',
+    targetType: 'refund',
+    targetId: id,
+    reason: 'The payment provider could not make this refund. The diner is still owed it.',
+    copy: { reservationId: reservation.id, intentId, amountMinor, currency },
+  });
+  await notify(ctx, trx, [reservation.dinerId], {
+    kind: 'money',
+    title: 'Your refund is delayed',
+    body: `We couldn't send ${formatMoney(amountMinor, currency)} back to your card yet. We are looking into it.`,
+    link: links.reservation(reservation.id),
+  });
+}

@@ -1,0 +1,84 @@
+import type { Updateable } from 'kysely';
+import { type ReservationEvent, type Transition, transitionFor } from '#domain/reservation-machine';
+import { EARNINGS_RELEASE_AFTER, REMINDER_BEFORE_SLOT } from '#domain/reservation-terms';
+import { after, before } from '#domain/time';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import type { Trx } from '../../db/schema.ts';
+import type { ReservationTable } from '../../db/tables/reservations.ts';
+import { book } from '../earnings/ledger.ts';
+import { adjustPortions } from '../listings/adjust-portions.ts';
+import type { Locked } from './lock.ts';
+import { SYNC_PAYMENT } from './money-jobs.ts';
+import { requestRefund } from './request-refund.ts';
+import { tell } from './tell.ts';
+
+type Changes = Updateable<ReservationTable>;
+
+/** The only place where a status changes: it follows the machine's table, and keeps a history. */
+export async function advance(
+  ctx: Context,
+  trx: Trx,
+  reservation: Locked,
+  event: ReservationEvent,
+): Promise<Locked> {
+  const transition = transitionFor(reservation.status, event);
+  if (!transition) throw new AppError('conflict');
+  const now = ctx.clock.now();
+  const { id, listingId, dinerId, cookId, paymentIntentId: intentId } = reservation;
+  const status = transition.to ?? reservation.status;
+  const row = await trx
+    .with('history', (db) =>
+      db
+        .insertInto('reservationHistory')
+        .values({ reservationId: id, event, status, createdAt: now }),
+    )
+    .updateTable('reservations')
+    .set({ status, ...changesFor(transition, reservation, now) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const advanced = { ...reservation, ...row };
+
+  for (const effect of transition.effects) {
+    if (effect === 'restore_portions') await adjustPortions(trx, listingId, row.portions, now);
+    if (effect === 'notify_cook') await tell(ctx, trx, 'cook', event, advanced);
+    if (effect === 'notify_diner') await tell(ctx, trx, 'diner', event, advanced);
+    if (effect === 'refund' && intentId) await requestRefund(ctx, trx, intentId);
+    if (effect === 'cancel_intent' && intentId) {
+      await ctx.jobs.enqueue(trx, SYNC_PAYMENT, { intentId });
+    }
+  }
+  if (transition.effects.some((effect) => effect === 'refund' || effect === 'cook_earns')) {
+    await book(ctx, trx, id, event);
+  }
+  // A cook sees nothing of a hold but the portions left. The listing holds the diner's address.
+  const told = row.confirmedAt
+    ? [changed('reservations', dinerId, cookId), changed('listings', dinerId)]
+    : [changed('reservations', dinerId)];
+  await publish(trx, ...told);
+  return advanced;
+}
+
+function changesFor({ to, reason, effects }: Transition, reservation: Locked, now: Date): Changes {
+  const earnedAt = to === 'picked_up' ? now : reservation.pickupEnd;
+  return {
+    ...(reason && { endReason: reason, endedAt: now }),
+    ...(to === 'confirmed'
+      ? { confirmedAt: now, remindAt: reminderTime(reservation, now) }
+      : { remindAt: null }),
+    ...(to === 'picked_up' && { pickedUpAt: now }),
+    ...(effects.includes('cook_earns') && { releaseAt: after(earnedAt, EARNINGS_RELEASE_AFTER) }),
+    ...(effects.includes('refund') && {
+      releaseAt: null,
+      problem: reservation.problem && 'decided',
+    }),
+  };
+}
+
+/** Someone who has only just paid needs no reminder. */
+function reminderTime({ pickupSlot }: Locked, now: Date): Date | null {
+  const time = pickupSlot && before(pickupSlot, REMINDER_BEFORE_SLOT);
+  return time && time > now ? time : null;
+}

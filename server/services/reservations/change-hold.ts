@@ -1,0 +1,72 @@
+import type { Reservation } from '#domain/api/reservations';
+import { feeFor } from '#domain/money';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import type { Trx } from '../../db/schema.ts';
+import { adjustPortions } from '../listings/adjust-portions.ts';
+import { type Locked, lockReservation, requireRole } from './lock.ts';
+import { SYNC_PAYMENT } from './money-jobs.ts';
+import { getReservation } from './read-reservations.ts';
+
+export function priceOf(
+  portions: number,
+  pricePerPortionMinor: number,
+): Pick<Locked, 'portions' | 'amountMinor' | 'feeMinor'> {
+  const amountMinor = portions * pricePerPortionMinor;
+  return { portions, amountMinor, feeMinor: feeFor(amountMinor) };
+}
+
+export function requireLiveHold(hold: Pick<Locked, 'status' | 'holdExpiresAt'>, now: Date): void {
+  if (hold.status === 'confirmed') throw new AppError('conflict', 'This is already paid for.');
+  if (hold.status !== 'pending_payment' || hold.holdExpiresAt <= now) {
+    throw new AppError('hold_ended');
+  }
+}
+
+export async function changeHold(
+  ctx: Context,
+  dinerId: string,
+  id: string,
+  portions: number,
+): Promise<Reservation> {
+  await requireRole(ctx.db, id, dinerId, 'diner');
+  await ctx.db.transaction().execute(async (trx) => {
+    const hold = await lockReservation(trx, id);
+    requireLiveHold(hold, ctx.clock.now());
+    await resizeHold(ctx, trx, hold, portions);
+  });
+  return getReservation(ctx, dinerId, id);
+}
+
+/** An intent for the old amount is let go: it is cancelled, or refunded if paid all the same. */
+export async function resizeHold(
+  ctx: Context,
+  trx: Trx,
+  hold: Locked,
+  portions: number,
+): Promise<void> {
+  if (portions === hold.portions) return;
+  const { pricePerPortionMinor } = await adjustPortions(
+    trx,
+    hold.listingId,
+    hold.portions - portions,
+    ctx.clock.now(),
+  ).catch((error: unknown) => {
+    // To the diner who holds the last portions, the dinner is not sold out.
+    const isSoldOut = error instanceof AppError && error.code === 'sold_out';
+    throw isSoldOut ? new AppError('not_enough_portions') : error;
+  });
+  await trx
+    .updateTable('reservations')
+    .set({
+      ...priceOf(portions, pricePerPortionMinor),
+      priceVersion: hold.priceVersion + 1,
+      paymentIntentId: null,
+    })
+    .where('id', '=', hold.id)
+    .execute();
+  const intentId = hold.paymentIntentId;
+  if (intentId) await ctx.jobs.enqueue(trx, SYNC_PAYMENT, { intentId });
+  await publish(trx, changed('reservations', hold.dinerId));
+}

@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+import type { EndReason } from '#domain/reservation-machine';
+import { LAPSED_HOLDS } from '#domain/reservation-terms';
+import { countOf } from '#domain/text';
+import { after, HOUR, MINUTE } from '#domain/time';
+import { AppError, notFound } from '../../common/errors.ts';
+import type { Trx } from '../../db/schema.ts';
+import { isVisibleListing } from '../listings/visibility.ts';
+
+/** Swiping another dinner lets a hold go just as closing the sheet does. Declines don't count. */
+const LAPSES: EndReason[] = ['expired', 'dismissed', 'replaced'];
+
+/** Refuses a diner who may not hold this dinner now. Gives the hold that they have, if any. */
+export async function checkMayReserve(
+  trx: Trx,
+  dinerId: string,
+  listingId: string,
+  now: Date,
+): Promise<{ hold: { id: string; listingId: string } | null }> {
+  const own = trx.selectFrom('reservations').where('dinerId', '=', dinerId);
+  const { cookId, pausedUntil, lastLapseAt, hold } = await trx
+    .selectFrom('listings')
+    .select([
+      'cookId',
+      trx
+        .selectFrom('reservingPauses')
+        .select('endsAt')
+        .where('userId', '=', dinerId)
+        .as('pausedUntil'),
+      own
+        .select(sql<Date>`max(least(ended_at, hold_expires_at))`.as('at'))
+        .where('listingId', '=', listingId)
+        .where('endReason', 'in', LAPSES)
+        .having(({ fn }) => fn.countAll(), '>=', LAPSED_HOLDS.max)
+        .as('lastLapseAt'),
+      own
+        .select(
+          sql<{
+            id: string;
+            listingId: string;
+          }>`json_build_object('id', id, 'listingId', listing_id)`.as('hold'),
+        )
+        .where('status', '=', sql.lit('pending_payment'))
+        .as('hold'),
+    ])
+    .where('id', '=', listingId)
+    .where(isVisibleListing(dinerId))
+    .executeTakeFirstOrThrow(notFound);
+
+  if (cookId === dinerId) throw new AppError('own_listing');
+  refuseUntil(pausedUntil, now, "You've cancelled several paid reservations this week.");
+  const waitEndsAt = lastLapseAt && after(lastLapseAt, LAPSED_HOLDS.wait);
+  refuseUntil(waitEndsAt, now, "You've held this dinner several times without paying.");
+  return { hold };
+}
+
+function refuseUntil(endsAt: Date | null, now: Date, why: string): void {
+  if (!endsAt || endsAt <= now) return;
+  const wait = endsAt.getTime() - now.getTime();
+  const time =
+    wait > HOUR
+      ? countOf(Math.ceil(wait / HOUR), 'hour')
+      : countOf(Math.ceil(wait / MINUTE), 'minute');
+  throw new AppError('reserving_paused', `${why} You can reserve again in ${time}.`);
+}
