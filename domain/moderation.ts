@@ -9,13 +9,11 @@ export const REPORT_KINDS = [
 ] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
-export const MODERATION_ACTIONS = [
-  'remove',
-  'refund',
-  'release',
-  'retry',
-  'resolve',
-  'suspend',
-  'reinstate',
-] as const;
-export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
+/** Each of these also resolves the report that it is taken on. */
+export const REPORT_ACTIONS = ['remove', 'refund', 'release', 'retry', 'resolve'] as const;
+export type ReportAction = (typeof REPORT_ACTIONS)[number];
+
+export const USER_ACTIONS = ['suspend', 'reinstate'] as const;
+export type UserAction = (typeof USER_ACTIONS)[number];
+
+export type ModerationAction = ReportAction | UserAction;

@@ -4,8 +4,11 @@ import type { Endpoints } from './endpoint.ts';
 import { byUserId, id, pageOf, pageQuery, paragraphs, person } from './fields.ts';
 
 export const reportInput = z.object({
-  targetType: z.enum(['user', 'dish', 'listing', 'note', 'message']),
-  targetId: z.string().regex(/^[\w-]{1,100}$/),
+  targetType: z.enum(['user', 'dish', 'listing', 'note', 'message'], 'Say what you are reporting.'),
+  targetId: z
+    .string()
+    .regex(/^[\w-]{1,100}$/, 'That is not a valid id.')
+    .toLowerCase(),
   reason: paragraphs(TEXT_LIMITS.reportReason),
 });
 export type ReportInput = z.output<typeof reportInput>;

@@ -1,12 +1,15 @@
 import type { ChatCredentials } from '#domain/api/chat';
 import type { MessageContent } from '#domain/tencent-chat';
 
-export interface RelayedMessage extends MessageContent {
-  id: string;
+export interface MessageKey {
   /** The vendor's own key, which tells a repeated callback from a new message. */
   vendorKey: string;
   senderId: string;
   recipientId: string;
+}
+
+export interface RelayedMessage extends MessageKey, MessageContent {
+  id: string;
 }
 
 export type ChatCallback =
@@ -27,6 +30,8 @@ export interface Chat {
   removeAccount(userId: string): Promise<void>;
   /** Closes or reopens a pair's chat, in both directions. */
   setBlocked(pair: [string, string], isBlocked: boolean): Promise<void>;
+  /** Takes a delivered message off both members' screens. */
+  recall(message: MessageKey): Promise<void>;
   /** Throws unless the vendor sent it, and just now. */
   readCallback(query: unknown, body: Uint8Array): ChatCallback;
   probe(): Promise<void>;

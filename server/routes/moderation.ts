@@ -1,3 +1,22 @@
 import type { Routes } from '../common/routing.ts';
+import { listActions } from '../services/moderation/action-log.ts';
+import { decideReport } from '../services/moderation/decide-report.ts';
+import { decideUser } from '../services/moderation/decide-user.ts';
+import { getReport, getReportPhoto, listReports } from '../services/moderation/read-reports.ts';
 
-export const moderationRoutes: Routes = () => undefined;
+export const moderationRoutes: Routes = (route, ctx) => {
+  route('GET /moderation/reports', ({ query }) => listReports(ctx, query));
+  route('GET /moderation/reports/:id', ({ params }) => getReport(ctx, params.id));
+  route('GET /moderation/reports/:id/photos/:photoId', async ({ params, reply }) => {
+    const webp = await getReportPhoto(ctx, params.id, params.photoId);
+    reply.type('image/webp').header('cache-control', 'private, no-store');
+    return webp;
+  });
+  route('POST /moderation/reports/:id/actions', ({ params, body }) =>
+    decideReport(ctx, params.id, body),
+  );
+  route('POST /moderation/users/:id/actions', ({ params, body }) =>
+    decideUser(ctx, params.id, body),
+  );
+  route('GET /moderation/actions', ({ query }) => listActions(ctx, query));
+};

@@ -37,8 +37,4 @@ create table relayed_messages (
 create index relayed_messages_by_recipient on relayed_messages (recipient_id, client_id);
 create index relayed_messages_by_photo on relayed_messages (photo_url) where photo_url is not null;
 create index relayed_messages_by_age on relayed_messages (sent_at);
-
-create table pickup_reminders (
-  reservation_id uuid primary key references reservations on delete cascade
-);
 `;

@@ -30,6 +30,4 @@ export interface ChatTables {
   messages: MessageTable;
   conversations: ConversationTable;
   relayedMessages: RelayedMessageTable;
-  /** The reservations whose diner has been reminded. */
-  pickupReminders: { reservationId: string };
 }

@@ -16,5 +16,6 @@ export const builtInChat: Chat = {
   signOut: nothingToTell,
   removeAccount: nothingToTell,
   setBlocked: nothingToTell,
+  recall: nothingToTell,
   probe: nothingToTell,
 };

@@ -7,6 +7,8 @@ import { callRest, userSigFor } from './rest.ts';
 const NO_SUCH_ACCOUNT = 70107;
 /** Already on the blacklist, or not on it; also a bad parameter, which we do not send. */
 const NOTHING_TO_CHANGE = 30001;
+/** Expired, or already recalled. */
+const MESSAGE_IS_GONE = [20022, 20023];
 
 /** Tencent Cloud Chat. It is given ids only: no name, photo or e-mail. */
 export function createTencentChat(config: ConfigWith<'tencent'>): Chat {
@@ -37,6 +39,11 @@ export function createTencentChat(config: ConfigWith<'tencent'>): Chat {
         const body = { From_Account: owner, To_Account: [listed] };
         await callRest(config, path, body, [NOTHING_TO_CHANGE]);
       }
+    },
+    recall({ senderId, recipientId, vendorKey }) {
+      const [From_Account, To_Account] = [senderId, recipientId].map(toTencentUserId);
+      const body = { From_Account, To_Account, MsgKey: vendorKey };
+      return callRest(config, 'openim/admin_msgwithdraw', body, MESSAGE_IS_GONE);
     },
     readCallback: (query, body) => readCallback(config, query, body),
     probe() {

@@ -22,7 +22,8 @@ export async function searchPeople(
   userId: string,
   { q, cursor, limit }: PageQuery & { q: string },
 ): Promise<Page<Foodie>> {
-  if (!q) return { items: [], nextCursor: null };
+  // Accents are ignored, so a search of nothing else is as empty as no search.
+  if (!/[^\p{Mark} ]/u.test(q)) return { items: [], nextCursor: null };
   const [from, lastId] = cursor ? decodeCursor(cursor, position) : ['start'];
   const starts = sql<boolean>`(${NAME} >= ${searchable(q)}
     and ${NAME} < ${searchable(q)} || ${LAST_CHARACTER})`;

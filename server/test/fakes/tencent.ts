@@ -40,6 +40,7 @@ export async function startFakeTencent() {
     accounts,
     blacklists,
     kicked: [] as string[],
+    recalled: [] as string[],
     /** Error codes by REST path, such as `{'im_open_login_svc/account_delete': 71000}`. */
     failures: {} as Record<string, number>,
     checkUserSig,
@@ -69,6 +70,8 @@ export async function startFakeTencent() {
       items(DeleteItem, ({ UserID }) => (accounts.delete(UserID) ? 0 : 70107)),
     'im_open_login_svc/kick': ({ UserID }) =>
       accounts.has(UserID) ? void fake.kicked.push(UserID) : { ErrorCode: 70107 },
+    'openim/admin_msgwithdraw': ({ MsgKey }) =>
+      fake.recalled.includes(MsgKey) ? { ErrorCode: 20023 } : void fake.recalled.push(MsgKey),
     'sns/black_list_add': eachListed((entry) =>
       blacklists.has(entry) ? 30001 : blacklists.add(entry) && 0,
     ),

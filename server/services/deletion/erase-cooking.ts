@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { links } from '#domain/links';
+import { toCube } from '../../db/cube.ts';
+import type { Trx } from '../../db/schema.ts';
+import { blankDinner } from '../moderation/blank-dinner.ts';
+
+const NOWHERE = { lat: 0, lng: 0 };
+
+/** Listings stay for their prices and times, without the cook's words, photos or whereabouts. */
+export async function eraseCooking(trx: Trx, cookId: string): Promise<void> {
+  await trx
+    .updateTable('listings')
+    .set({
+      ...blankDinner('Home-cooked dinner'),
+      ...NOWHERE,
+      pos: toCube(NOWHERE),
+      areaLabel: '',
+      addressLine: null,
+      addressLat: null,
+      addressLng: null,
+    })
+    .where('cookId', '=', cookId)
+    .execute();
+  await trx.deleteFrom('dishes').where('ownerId', '=', cookId).execute();
+
+  // Diners' notices name the dish, and a dish may be named after its cook.
+  const aboutTheirDinners = sql<boolean>`(user_id, link) in (
+    select diner_id, ${links.reservation('')} || reservations.id
+    from listings join reservations on listing_id = listings.id where listings.cook_id = ${cookId})`;
+  await trx
+    .deleteFrom('notices')
+    .where(aboutTheirDinners)
+    .where('kind', '<>', 'allergen')
+    .execute();
+  await trx
+    .updateTable('notices')
+    .set({ title: 'Allergen alert' })
+    .where(aboutTheirDinners)
+    .execute();
+}

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import { links } from '#domain/links';
+import { PHOTO_URL_PREFIX } from '#domain/photos';
+import { changed, publish } from '../../common/broadcast.ts';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import type { Trx } from '../../db/schema.ts';
+import { removeMessage } from '../chat/remove-message.ts';
+import { notify } from '../notices/notify.ts';
+import type { ReportRow } from './read-reports.ts';
+import { removeDinner, removeDish } from './remove-dinners.ts';
+
+interface Removal {
+  /** As its author is told. */
+  what: string;
+  run(ctx: Context, trx: Trx, report: ReportRow, options: { withDish: boolean }): Promise<void>;
+}
+
+const REMOVALS: Partial<Record<string, Removal>> = {
+  user: { what: 'your name, photo and bio', run: (_, trx, report) => resetProfile(trx, report) },
+  dish: {
+    what: 'one of your dishes',
+    run: (ctx, trx, { targetId }) => removeDish(ctx, trx, targetId),
+  },
+  listing: {
+    what: 'one of your dinners',
+    run: (ctx, trx, { targetId }, options) => removeDinner(ctx, trx, targetId, options),
+  },
+  note: { what: 'a note that you wrote', run: removeNote },
+  message: {
+    what: 'a message that you sent',
+    async run(ctx, trx, { targetId: id, subjectId: senderId, reporterId: recipientId }) {
+      if (senderId && recipientId) await removeMessage(ctx, trx, { id, senderId, recipientId });
+    },
+  },
+};
+
+/** Takes what was reported out of the app and tells its author. The report keeps its copy. */
+export async function removeContent(
+  ctx: Context,
+  trx: Trx,
+  report: ReportRow,
+  options: { withDish: boolean },
+): Promise<void> {
+  const removal = report.kind === 'report' && REMOVALS[report.targetType];
+  if (!removal) throw new AppError('conflict', 'There is nothing to remove in this report.');
+  await removal.run(ctx, trx, report, options);
+  if (report.targetType !== 'listing' || options.withDish) await hidePhotos(trx, report.photoUrls);
+  const { subjectId } = report;
+  if (!subjectId) return;
+  await notify(ctx, trx, [subjectId], {
+    kind: 'account',
+    title: 'Something of yours was removed',
+    body: `After a report, a moderator removed ${removal.what}.`,
+    link: links.profile(subjectId),
+  });
+}
+
+/** Without a name the account is no longer set up, so the app asks for a new profile. */
+async function resetProfile(trx: Trx, { targetId }: ReportRow): Promise<void> {
+  await trx
+    .updateTable('users')
+    .set({ displayName: sql`default`, searchName: null, bio: null, photoUrl: null })
+    .where('id', '=', targetId)
+    .where('deletedAt', 'is', null)
+    .execute();
+  await trx
+    .deleteFrom('notices')
+    .where('actorId', '=', targetId)
+    .where('kind', 'in', ['follower', 'new_dinner', 'note'])
+    .execute();
+  await publish(trx, changed('me', targetId));
+}
+
+async function removeNote(ctx: Context, trx: Trx, { targetId }: ReportRow): Promise<void> {
+  const { cookId } = await trx
+    .updateTable('warmNotes')
+    .set({ removedAt: ctx.clock.now(), text: '', photoUrl: null })
+    .where('id', '=', targetId)
+    .returning('cookId')
+    .executeTakeFirstOrThrow();
+  await publish(trx, changed('reservations', cookId));
+}
+
+/** Shared with nobody but its owner, a photo can't be seen or used again, and stays as evidence. */
+async function hidePhotos(trx: Trx, urls: string[]): Promise<void> {
+  const ids = urls.map((url) => url.slice(PHOTO_URL_PREFIX.length));
+  await sql`update photos set shared_with = owner_id where id = any(${ids}::uuid[])`.execute(trx);
+}

@@ -1,0 +1,72 @@
+import { execFile } from 'node:child_process';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+import { terminalSafe } from '../../cli/terminal-safe.ts';
+import { aPhotoUrl } from '../access/uploads.ts';
+import { aDiner } from '../support/scenarios.ts';
+import { MAIN } from '../support/server-process.ts';
+import { OPERATOR_SECRET, useServer } from '../support/test-server.ts';
+
+const server = useServer();
+
+/** Runs a command as a process of its own, which finds the server by `PORT`. */
+async function moderation(args: string[], settings = {}) {
+  const { NODE_COMPILE_CACHE } = process.env;
+  const env = { NODE_COMPILE_CACHE, OPERATOR_SECRET, PORT: new URL(server.url).port, ...settings };
+  const run = promisify(execFile)(process.execPath, [MAIN, 'moderation', ...args], { env });
+  const { code = 0, stdout, stderr } = await run.catch((failure) => failure);
+  return { code, stdout, stderr };
+}
+
+test('an operator reads a report, acts on it and finds it in the log', async () => {
+  const [ana, troll] = [await aDiner(server), await aDiner(server, { name: 'Troll' })];
+  await troll.call('PATCH /me', { body: { photoUrl: await aPhotoUrl(troll) } });
+  const reason = 'Rude\nAction  forged row\u2028\u200F';
+  const { id } = await ana.call('POST /reports', {
+    body: { targetType: 'user', targetId: troll.id, reason },
+  });
+  const folder = join(server.ctx.config.DATA_DIR, 'evidence');
+
+  const [list, show] = await Promise.all([
+    moderation(['list']),
+    moderation(['show', id, '--photos', folder]),
+  ]);
+  expect(list.stdout).toMatch(
+    new RegExp(`^${id} .* user +Rude ⏎ Action  forged row\\\\u\\{2028}.*\n$`),
+  );
+  expect(show.stdout).toContain(
+    `About   ${troll.id} (active, ${troll.email}, 1 report about them) "Troll"`,
+  );
+  expect(show.stdout).not.toMatch(/^Action/m);
+  expect(await readdir(folder)).toEqual([`${id}-1.webp`]);
+
+  await moderation(['remove', id, '--by', 'Sam', '--note', 'Abusive name']);
+  await moderation(['suspend', troll.id, '--url', `${server.url}/`], { PORT: '' });
+  expect((await troll.refusal('GET /me')).status).toBe(401);
+  const [log, open] = await Promise.all([moderation(['log']), moderation(['list'])]);
+  expect(log.stdout).toMatch(
+    new RegExp(`suspend user ${troll.id}\n.*Sam  remove user .*Abusive name\n$`),
+  );
+  expect(open.stdout).toBe('No open reports.\n');
+});
+
+test('a failure is one plain line and a failing exit code', async () => {
+  const failures = await Promise.all([
+    moderation(['list'], { OPERATOR_SECRET: '' }),
+    moderation(['list'], { OPERATOR_SECRET: 'wrong' }),
+    moderation(['refund', 'nonsense']),
+    moderation(['list', '--url', 'nowhere']),
+  ]);
+  expect(failures.map(({ code, stderr }) => `${code} ${stderr}`)).toEqual([
+    '1 Set OPERATOR_SECRET to the value that the server has.\n',
+    "1 This needs the server's OPERATOR_SECRET.\n",
+    '1 id: That is not a valid id.\n',
+    '1 No server answered at nowhere. Start it, or give its --url.\n',
+  ]);
+});
+
+test('escape sequences are spelled out, and emoji are left whole', () => {
+  expect(terminalSafe('\u001B[2J\u009B\r\u202E👨‍👩‍👧')).toBe('\\u{1b}[2J\\u{9b}\\u{d}\\u{202e}👨‍👩‍👧');
+});
