@@ -1,0 +1,48 @@
+import { aCook, aDiner, aListing, aPickup, moveClock } from '../server/test/support/scenarios.ts';
+import { expectAccessible } from './support/accessibility.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test('earnings are released, wait for an account, survive a failed payout and are paid', async ({
+  server,
+  openAs,
+}) => {
+  const cook = await aCook(server);
+  const page = await openAs(cook, '/earnings');
+  const balance = page.getByRole('region', { name: 'Balance in GBP' });
+  const availableAndPending = balance.getByRole('definition');
+  const saveAccount = async (number) => {
+    await page.getByLabel('Name on the account').fill('Carla Cook');
+    await page.getByLabel('Account number').fill(number);
+    await button(page, 'Save account').tap();
+  };
+  await expect(page.getByText('Nothing earned yet')).toBeVisible();
+
+  await aPickup(cook, await aDiner(server), await aListing(cook, { pricePerPortionMinor: 825 }));
+  await expect(availableAndPending).toHaveText(['£0.00', '£7.42']);
+  await expect(page.getByRole('link', { name: 'Lentil dal' })).toHaveText(/£0\.83 fee.*£7\.42\s*Pending/);
+  await expect(balance.getByRole('listitem').last()).toContainText('Week of 11 Jan: £7.42');
+  await expectAccessible(page);
+
+  await moveClock(server, '2027-01-13T20:00:00Z');
+  await expect(availableAndPending).toHaveText(['£7.42', '£0.00']);
+
+  await button(page, 'Set up payouts').tap();
+  await saveAccount('12');
+  await expect(page.getByLabel('Account number')).toHaveAccessibleDescription(/number or IBAN/);
+  await expectAccessible(page);
+  await saveAccount('1234 0000');
+  await expect(page.getByText('Account ending 0000')).toBeVisible();
+  await moveClock(server, '2027-01-14T08:00:00Z');
+  await expect(page.getByText('your bank sent the last one back')).toBeVisible();
+  await expect(availableAndPending).toHaveText(['£7.42', '£0.00']);
+
+  await button(page, 'Correct account').tap();
+  await saveAccount('1234-5678');
+  await expect(page.getByText('Account ending 5678')).toBeVisible();
+  await moveClock(server, '2027-01-14T12:00:00Z');
+  await button(page, 'Payouts').tap();
+  await expect(page.locator('app-history-row')).toHaveText([/£7\.42\s*Paid/, /£7\.42\s*Failed/]);
+  await expect(availableAndPending).toHaveText(['£0.00', '£0.00']);
+});
