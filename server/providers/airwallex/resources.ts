@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { toMinor } from '#domain/money';
+import type {
+  DisputeStatus,
+  IntentStatus,
+  RefundStatus,
+  TransferStatus,
+} from '#domain/provider-statuses';
+import type { Dispute, Intent, ProviderRefund } from '../../interfaces/payments.ts';
+import type { Transfer } from '../../interfaces/payouts.ts';
+
+// Airwallex's lists of statuses may grow, so one that is not named here means "not over yet".
+
+const INTENT_STATUSES: Record<string, IntentStatus> = {
+  REQUIRES_PAYMENT_METHOD: 'awaiting',
+  REQUIRES_CUSTOMER_ACTION: 'awaiting',
+  REQUIRES_CAPTURE: 'awaiting',
+  SUCCEEDED: 'succeeded',
+  CANCELLED: 'cancelled',
+};
+const FAILED_ATTEMPTS = ['FAILED', 'EXPIRED', 'CANCELLED'];
+
+export const intent = z
+  .object({
+    id: z.string(),
+    status: z.string(),
+    currency: z.string(),
+    captured_amount: z.number().nullish(),
+    client_secret: z.string().nullish(),
+    latest_payment_attempt: z.object({ status: z.string() }).nullish(),
+  })
+  // Without the amount we could not tell what to confirm or refund.
+  .refine(({ status, captured_amount }) => status !== 'SUCCEEDED' || Boolean(captured_amount))
+  .transform(({ id, status, currency, ...rest }): Intent => {
+    // An intent has no failed status: it asks for a payment method again.
+    const isDeclined =
+      status === 'REQUIRES_PAYMENT_METHOD' &&
+      FAILED_ATTEMPTS.includes(rest.latest_payment_attempt?.status ?? '');
+    return {
+      id,
+      clientSecret: rest.client_secret ?? '',
+      status: isDeclined ? 'declined' : (INTENT_STATUSES[status] ?? 'processing'),
+      capturedMinor: toMinor(rest.captured_amount ?? 0, currency),
+      currency,
+    };
+  });
+
+/** `PROCESSING` and `SUCCEEDED` are what older API versions say. */
+const REFUND_STATUSES: Record<string, RefundStatus> = {
+  ACCEPTED: 'accepted',
+  PROCESSING: 'accepted',
+  SETTLED: 'settled',
+  SUCCEEDED: 'settled',
+  FAILED: 'failed',
+};
+
+export const refund = z
+  .object({ id: z.string(), request_id: z.string().nullish(), status: z.string() })
+  .transform(({ id, request_id, status }): ProviderRefund & { requestId?: string } => ({
+    id,
+    requestId: request_id ?? undefined,
+    status: REFUND_STATUSES[status] ?? 'pending',
+  }));
+
+const DISPUTE_STATUSES: Record<string, DisputeStatus> = {
+  WON: 'won',
+  REVERSED: 'won',
+  LOST: 'lost',
+  ACCEPTED: 'lost',
+  EXPIRED: 'lost',
+};
+
+export const dispute = z
+  .object({
+    id: z.string(),
+    payment_intent_id: z.string(),
+    amount: z.number(),
+    currency: z.string(),
+    stage: z.string().nullish(),
+    status: z.string(),
+  })
+  .transform(({ id, payment_intent_id, amount, currency, stage, status }): Dispute => {
+    // A request for information that nobody answered has taken no money.
+    const hasLapsed = stage === 'RFI' && status === 'EXPIRED';
+    return {
+      id,
+      intentId: payment_intent_id,
+      amountMinor: toMinor(amount, currency),
+      status: hasLapsed ? 'won' : (DISPUTE_STATUSES[status] ?? 'open'),
+    };
+  });
+
+const TRANSFER_STATUSES: Record<string, TransferStatus> = {
+  PAID: 'paid',
+  FAILED: 'failed',
+  CANCELLED: 'failed',
+};
+
+export const transfer = z
+  .object({ id: z.string(), status: z.string() })
+  .transform(({ id, status }): Transfer => ({
+    id,
+    status: TRANSFER_STATUSES[status] ?? 'pending',
+  }));

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+
+const SCALES = { JPY: 1, CLP: 1, BHD: 1000 };
+export const minor = (amount, currency) => Math.round(amount * (SCALES[currency] ?? 100));
+const major = (amountMinor, currency) => amountMinor / (SCALES[currency] ?? 100);
+const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
+
+export const isLost = ({ status }) => status === 'LOST';
+export const isOpen = ({ status }) => status === 'REQUIRES_RESPONSE';
+
+/** The form's values for a bank account. Transfers to a number that ends in 0000 fail. */
+export const bankDetails = (accountNumber = '31926819', currency = 'GBP') => ({
+  beneficiary: {
+    entity_type: 'PERSONAL',
+    first_name: 'Carla',
+    last_name: 'Cook',
+    bank_details: {
+      account_name: 'Carla Cook',
+      account_number: accountNumber,
+      account_currency: currency,
+      bank_country_code: 'GB',
+    },
+  },
+  transfer_methods: ['LOCAL'],
+});
+
+/** What an Airwallex account holds, and what cards and banks do to it behind the API's back. */
+export class AirwallexAccount {
+  intents = new Map();
+  refunds = new Map();
+  disputes = new Map();
+  beneficiaries = new Map();
+  transfers = new Map();
+  /** Webhooks that are waiting to be delivered, or lost. */
+  events = [];
+  onEvent = (event, _owner) => void this.events.push(event);
+
+  /** `owner` is the order or beneficiary that a resource belongs to. */
+  add(kind, prefix, fields) {
+    const resource = { id: `${prefix}_${randomUUID()}`, ...fields };
+    this[kind].set(resource.id, resource);
+    return resource;
+  }
+
+  /** As the API shows it: without what the fake keeps for itself. */
+  show({ owner: _owner, refunds: _refunds, disputes: _disputes, ...resource }) {
+    return structuredClone(resource);
+  }
+
+  emit(name, resource) {
+    const { client_secret: _secret, ...shown } = this.show(resource);
+    const data = name.startsWith('payout.') ? shown : { object: shown };
+    const created_at = new Date().toISOString().replace(/\.\d+Z/, '+0000');
+    this.onEvent({ id: `evt_${randomUUID()}`, name, created_at, data }, resource.owner);
+  }
+
+  setStatus(prefix, resource, status) {
+    resource.status = status;
+    this.emit(`${prefix}.${status.toLowerCase()}`, resource);
+  }
+
+  /** What the card element does. Gives the intent's status afterwards. */
+  confirm(intentId, cardNumber = '4035501000000008', { captures } = {}) {
+    const intent = this.intents.get(intentId);
+    if (['SUCCEEDED', 'CANCELLED'].includes(intent.status)) return intent.status;
+    if (cardNumber === '4646464646464644') {
+      intent.status = 'REQUIRES_PAYMENT_METHOD';
+      const attempt = { id: `att_${randomUUID()}`, payment_intent_id: intentId, status: 'FAILED' };
+      intent.latest_payment_attempt = attempt;
+      this.emit('payment_attempt.risk_declined', { ...attempt, owner: intent.owner });
+      this.emit('payment_intent.requires_payment_method', intent);
+    } else {
+      intent.latest_payment_attempt = { status: 'CAPTURE_REQUESTED' };
+      intent.captured_amount = captures ?? intent.amount;
+      this.setStatus('payment_intent', intent, 'SUCCEEDED');
+    }
+    return intent.status;
+  }
+
+  /** A payment under review cannot be cancelled, and `confirm` can still complete it. */
+  review(intentId) {
+    const intent = this.intents.get(intentId);
+    if (intent.status.startsWith('REQUIRES')) {
+      this.setStatus('payment_intent', intent, 'PENDING_REVIEW');
+    }
+  }
+
+  dispute(intentId, amountMinor = this.moneyOf(intentId).captured) {
+    const { currency, owner, disputes } = this.intents.get(intentId);
+    const amount = major(amountMinor, currency);
+    const fields = { payment_intent_id: intentId, amount, currency, stage: 'CHARGEBACK', owner };
+    const dispute = this.add('disputes', 'dst', fields);
+    disputes.push(dispute);
+    this.moveDispute(dispute, 'REQUIRES_RESPONSE');
+    return dispute;
+  }
+
+  moveDispute = (dispute, status) => this.setStatus('payment_dispute', dispute, status);
+  moveRefund = (refund, status) => this.setStatus('refund', refund, status);
+  moveTransfer = (transfer, status) => this.setStatus('payout.transfer', transfer, status);
+
+  /** The banks finish whatever is on its way. */
+  settle() {
+    for (const refund of this.refunds.values()) {
+      if (['RECEIVED', 'ACCEPTED'].includes(refund.status)) this.moveRefund(refund, 'SETTLED');
+    }
+    for (const transfer of this.transfers.values()) {
+      if (transfer.status !== 'PROCESSING') continue;
+      const { account_number } = this.beneficiaries.get(transfer.beneficiary_id).beneficiary
+        .bank_details;
+      this.moveTransfer(transfer, account_number.endsWith('0000') ? 'FAILED' : 'PAID');
+    }
+  }
+
+  /** In minor units. */
+  moneyOf(intentId) {
+    const { captured_amount, currency, refunds, disputes } = this.intents.get(intentId);
+    const total = (items) => sum(items.map(({ amount }) => minor(amount, currency)));
+    return {
+      captured: minor(captured_amount, currency),
+      refunded: total(refunds.filter(({ status }) => status !== 'FAILED')),
+      lost: total(disputes.filter(isLost)),
+    };
+  }
+}
