@@ -2,12 +2,17 @@ import * as z from 'zod';
 import { signedIn } from './auth.ts';
 import type { Endpoints } from './endpoint.ts';
 
+const provider = z.enum(['google', 'apple']);
+export type OAuthProvider = z.output<typeof provider>;
+
 const oauthInput = z.object({
-  provider: z.enum(['google', 'apple']),
+  provider,
   idToken: z.string().min(1).max(8192),
   nonce: z.string().regex(/^[\w-]{1,200}$/),
   /** Apple's code, which buys the refresh token that is revoked when the account is deleted. */
   authorizationCode: z.string().max(2048).optional(),
+  /** The address that Apple's web page was told to return to; none on iOS. */
+  redirectUri: z.string().max(2048).optional(),
 });
 export type OAuthInput = z.output<typeof oauthInput>;
 
@@ -22,5 +27,11 @@ export const oauthEndpoints = {
     access: 'public',
     body: oauthInput,
     output: signedIn,
+  },
+  'POST /auth/apple/callback': {
+    summary: "Take Apple's form post, and redirect to the Android app",
+    access: 'public',
+    body: { maxBytes: 16 * 1024 },
+    output: { mediaType: 'text/plain' },
   },
 } satisfies Endpoints;

@@ -7,7 +7,7 @@ export const photoEndpoints = {
   'POST /photos': {
     summary: 'Upload a photo; with `sharedWith`, only you and that person can fetch it',
     query: z.object({ sharedWith: id.optional() }),
-    body: { maxBytes: MAX_PHOTO_BYTES },
+    body: { maxBytes: MAX_PHOTO_BYTES, streamed: true },
     output: z.object({ url: z.string() }),
   },
   'GET /photos/:id': {

@@ -3,8 +3,8 @@ import { getPhoto } from '../services/photos/get-photo.ts';
 import { uploadPhoto } from '../services/photos/upload-photo.ts';
 
 export const photoRoutes: Routes = (route, ctx) => {
-  route('POST /photos', ({ userId, body, query }) =>
-    uploadPhoto(ctx, userId, body, query.sharedWith),
+  route('POST /photos', ({ userId, request, query }) =>
+    uploadPhoto(ctx, userId, request.raw, query.sharedWith),
   );
 
   route('GET /photos/:id', async ({ userId, params, query, reply }) => {

@@ -1,6 +1,7 @@
 import type { User, UserChanges } from '#domain/api/me';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
+import { syncChatAccount } from '../chat/sync-accounts.ts';
 import { searchable } from '../people/searchable.ts';
 import { requireOwnPhotos } from '../photos/require-own-photos.ts';
 import { getMe } from './get-me.ts';
@@ -22,6 +23,7 @@ export function updateMe(ctx: Context, userId: string, changes: UserChanges): Pr
         })
         .where('id', '=', userId)
         .execute();
+      if (changes.displayName) await syncChatAccount(ctx, trx, userId);
       await publish(trx, changed('me', userId));
     }
     return getMe(trx, userId);

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Context } from '../../common/context.ts';
 import { notFound } from '../../common/errors.ts';
+import { reportOutage } from '../../common/report-outage.ts';
 import { notBlocked } from '../people/visibility.ts';
-import { LARGEST_WIDTH, photoFileName, storeFailed } from './photo-files.ts';
+import { LARGEST_WIDTH, photoFileName } from './photo-files.ts';
 
 export async function getPhoto(
   ctx: Context,
@@ -19,9 +20,7 @@ export async function getPhoto(
   const isPublic = sharedWith === null;
   const isInChat = isOpen && (viewerId === ownerId || viewerId === sharedWith);
   if (!isPublic && !isInChat) throw notFound();
-  const webp = await ctx.photoStore
-    .get(photoFileName(id, width))
-    .catch((error: unknown) => storeFailed(ctx, error));
+  const webp = await ctx.photoStore.get(photoFileName(id, width)).catch(reportOutage(ctx));
   if (!webp) throw notFound();
   return { webp, isPublic };
 }

@@ -1,17 +1,10 @@
 import { PHOTO_WIDTHS } from '#domain/photos';
 import type { Job } from '../../common/background.ts';
-import type { Context } from '../../common/context.ts';
-import { AppError } from '../../common/errors.ts';
 
 export const LARGEST_WIDTH = Math.max(...PHOTO_WIDTHS);
 
 export function photoFileName(photoId: string, width: number): string {
   return `${photoId}-${width}.webp`;
-}
-
-export function storeFailed({ log }: Context, err: unknown): never {
-  log.error({ err }, 'The photo store failed');
-  throw new AppError('unavailable');
 }
 
 export const removePhotoFiles: Job<{ id: string }> = {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { PHOTO_URL_PREFIX } from '#domain/photos';
 import type { Context } from '../../common/context.ts';
-import { photoFileName, storeFailed } from './photo-files.ts';
+import { reportOutage } from '../../common/report-outage.ts';
+import { photoFileName } from './photo-files.ts';
 import type { Rendition } from './render-photo.ts';
 
 /** Gives the photo's URL. */
@@ -18,6 +19,6 @@ export async function storePhoto(
     .execute();
   await Promise.all(
     renditions.map(({ width, webp }) => ctx.photoStore.put(photoFileName(id, width), webp)),
-  ).catch((error: unknown) => storeFailed(ctx, error));
+  ).catch(reportOutage(ctx));
   return PHOTO_URL_PREFIX + id;
 }

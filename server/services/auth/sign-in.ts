@@ -1,0 +1,41 @@
+import type { SignedIn } from '#domain/api/auth';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import { createSession } from '../../common/sessions.ts';
+import type { Trx } from '../../db/schema.ts';
+import { getMe } from '../me/get-me.ts';
+
+/** For someone who has proved that the address is theirs. */
+export function signInByEmail(ctx: Context, email: string): Promise<SignedIn> {
+  return ctx.db
+    .transaction()
+    .execute(async (trx) => openSession(ctx, trx, await findOrAddUser(ctx, trx, email)));
+}
+
+/** Without an e-mail address, the user is always a new one. */
+export async function findOrAddUser(ctx: Context, trx: Trx, email: string | null): Promise<string> {
+  const { id } = await trx
+    .insertInto('users')
+    .values({ email, createdAt: ctx.clock.now() })
+    // An update that changes nothing, so that the row is returned and locked.
+    .onConflict((conflict) =>
+      conflict.column('email').doUpdateSet((eb) => ({ createdAt: eb.ref('users.createdAt') })),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function openSession(ctx: Context, trx: Trx, userId: string): Promise<SignedIn> {
+  // Locked, so that a suspension or deletion at the same moment cannot miss the new session.
+  const { suspendedAt, deletedAt } = await trx
+    .selectFrom('users')
+    .select(['suspendedAt', 'deletedAt'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (deletedAt) throw new AppError('conflict', 'That account has just been deleted. Try again.');
+  if (suspendedAt) throw new AppError('suspended');
+  const token = await createSession({ ...ctx, db: trx }, userId);
+  return { token, user: await getMe(trx, userId) };
+}

@@ -1,0 +1,41 @@
+import { uses } from '../../common/config.ts';
+import type { Context } from '../../common/context.ts';
+import { notFound } from '../../common/errors.ts';
+import { redeemAppleCode } from './redeem-apple-code.ts';
+
+const APP_ID = 'app.homedinnersharing';
+
+/**
+ * On Android, Apple's page posts a code to us. Gives the link that takes the ID token back to
+ * the app, which then signs in as on any other platform.
+ */
+export async function answerAppleCallback(
+  ctx: Context,
+  form: URLSearchParams,
+  redirectUri: string,
+): Promise<string> {
+  if (!uses(ctx.config, 'apple')) throw notFound();
+  const code = form.get('code');
+  const failed = linkToApp({ success: 'false' });
+  if (!code) return failed;
+  const request = { code, clientId: ctx.config.APPLE_SERVICES_ID, redirectUri };
+  const redeemed = await redeemAppleCode(ctx, request).catch((err: unknown) => {
+    ctx.log.error({ err }, 'Apple sign-in failed');
+  });
+  if (!redeemed) return failed;
+
+  const { numUpdatedRows } = await ctx.db
+    .updateTable('signInNonces')
+    .set({ appleGrant: JSON.stringify(redeemed.grant) })
+    .where('nonce', '=', redeemed.claims.nonce)
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) return failed;
+  // The app's plugin insists on an access token, and nothing uses it.
+  return linkToApp({ success: 'true', access_token: 'unused', id_token: redeemed.idToken });
+}
+
+/** It names our package, so that another app which claims the scheme cannot take the token. */
+function linkToApp(result: Record<string, string>): string {
+  const query = new URLSearchParams(result).toString();
+  return `intent://apple-sign-in?${query}#Intent;scheme=${APP_ID};package=${APP_ID};end`;
+}
