@@ -9,8 +9,8 @@ import { frame, Listeners } from './listeners.ts';
 type DinnerNews = Extract<Broadcast, { kind: 'neighbours' }>;
 
 const HEARTBEAT_INTERVAL = 25 * SECOND;
-/** News of dinners is gathered this long, so that a rush costs one query and one write a stream. */
-const GATHER_NEWS_FOR = 50;
+/** In a rush, news of dinners goes out this often, for one query and one write a stream. */
+const NEWS_INTERVAL = 100;
 
 /** Hands each broadcast to those of this server's open event streams that may hear it. */
 export class EventHub {
@@ -18,6 +18,7 @@ export class EventHub {
   readonly #listeners = new Listeners();
   /** Keyed by subject, so that a newer count of portions replaces one not yet sent. */
   readonly #news = new Map<string, DinnerNews>();
+  #lastSpreadAt = 0;
   #turns = Promise.resolve();
 
   constructor(ctx: Context) {
@@ -69,7 +70,8 @@ export class EventHub {
 
   #gather(news: DinnerNews): void {
     if (this.#news.size === 0) {
-      setTimeout(() => this.#inTurn(() => this.#spreadNews()), GATHER_NEWS_FOR).unref();
+      const wait = Math.max(0, this.#lastSpreadAt + NEWS_INTERVAL - performance.now());
+      setTimeout(() => this.#inTurn(() => this.#spreadNews()), wait).unref();
     }
     this.#news.set(
       news.event.type === 'portions' ? news.event.listingId : JSON.stringify(news),
@@ -80,6 +82,7 @@ export class EventHub {
   async #spreadNews(): Promise<void> {
     const allNews = [...this.#news.values()];
     this.#news.clear();
+    this.#lastSpreadAt = performance.now();
     const mayHear = await loadAudiences(this.#ctx.db, allNews);
     const texts = new Map<string, string>();
     for (const news of allNews) {
