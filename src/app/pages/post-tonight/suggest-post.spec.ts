@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { windowProblem, windowToday } from '#domain/pickup-window';
 import { parsePrice, priceProblem, priceRange } from '#domain/price';
@@ -59,7 +59,11 @@ test('the window can be posted at any hour, also as the clocks change', () => {
       ([timeZone, day], tick, start, length) => {
         const now = new Date(Date.parse(day) + tick * 5 * MINUTE);
         const times = { startTime: wall(start * 15), endTime: wall((start + length) * 15) };
-        const { startTime, endTime } = suggestPost({ ...last, ...times }, { ...LONDON, timeZone }, now);
+        const { startTime, endTime } = suggestPost(
+          { ...last, ...times },
+          { ...LONDON, timeZone },
+          now,
+        );
         const window = windowToday(startTime, endTime, timeZone, now);
         expect(windowProblem(window, timeZone, now)).toBeUndefined();
       },
