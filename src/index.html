@@ -13,6 +13,9 @@
     <meta name="theme-color" content="#fbf4e9" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1b1512" media="(prefers-color-scheme: dark)" />
     <meta name="format-detection" content="telephone=no" />
+    <link rel="icon" href="icons/icon.svg" />
+    <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
+    <link rel="manifest" href="manifest.webmanifest" />
   </head>
   <body>
     <app-root></app-root>

@@ -1,11 +1,11 @@
 import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Geolocation } from '@capacitor/geolocation';
-import { AndroidSettings, IOSSettings, NativeSettings } from 'capacitor-native-settings';
 import type { Place } from '#domain/api/places';
 import { SECOND } from '#domain/time';
 import type { LocationProblem, Places } from '../interfaces/places';
 import { Api } from './api';
+import { openDeviceSettings } from './device-settings';
 
 /** A fix any looser than this could be a house in the next street. */
 const DOOR_ACCURACY_METRES = 50;
@@ -24,13 +24,7 @@ const PROBLEMS: Partial<Record<string, LocationProblem>> = {
 export class DevicePlaces implements Places {
   readonly #api = inject(Api);
 
-  readonly openSettings = Capacitor.isNativePlatform()
-    ? () =>
-        NativeSettings.open({
-          optionAndroid: AndroidSettings.ApplicationDetails,
-          optionIOS: IOSSettings.App,
-        })
-    : undefined;
+  readonly openSettings = Capacitor.isNativePlatform() ? openDeviceSettings : undefined;
 
   async search(address: string): Promise<Place[]> {
     return (await this.#api.call('POST /places/search', { body: { address } })).items;

@@ -1,9 +1,86 @@
-import { Component } from '@angular/core';
-import { PageHeader } from '../../components/page-header';
+import { Component, type ElementRef, inject, input, signal, viewChild } from '@angular/core';
+import { form, validateStandardSchema } from '@angular/forms/signals';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { NavController } from '@ionic/angular/nav-controller';
+import { profileInput } from '#domain/api/me';
+import { TEXT_LIMITS } from '#domain/limits';
+import { messageOf } from '../../common/api-error';
+import { nextScreen } from '../../common/next-screen';
+import { submitForm } from '../../common/submit-form';
+import { PhotoPicker } from '../../components/photo-picker';
+import { PlaceFinder } from '../../components/place-finder';
+import { TextField } from '../../components/text-field';
+import type { FoundPlace } from '../../interfaces/places';
+import { Account } from '../../services/account';
+import { Api } from '../../services/api';
+import { keepDraft } from '../../services/draft';
+import { ServerConfig } from '../../services/server-config';
+import { Session } from '../../services/session';
 
+/** Two short steps: who you are, then where. The account counts as set up after the second. */
 @Component({
   selector: 'app-profile-setup',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Your profile" />',
+  imports: [IonContent, IonFooter, PhotoPicker, PlaceFinder, TextField],
+  templateUrl: './profile-setup.page.html',
+  styleUrl: './profile-setup.page.scss',
 })
-export default class ProfileSetupPage {}
+export default class ProfileSetupPage {
+  readonly #api = inject(Api);
+  readonly #config = inject(ServerConfig).value;
+  readonly #navigation = inject(NavController);
+  readonly #user = inject(Session).user();
+  readonly #profile = signal({
+    displayName: this.#user?.displayName ?? '',
+    bio: this.#user?.bio ?? '',
+    photoUrls: this.#user?.photoUrl ? [this.#user.photoUrl] : [],
+  });
+  readonly #draft = keepDraft(() => 'profile-setup', this.#profile);
+
+  readonly next = input<string>();
+
+  protected readonly account = inject(Account);
+  protected readonly limits = TEXT_LIMITS;
+  protected readonly heading = viewChild.required<ElementRef<HTMLElement>>('heading');
+  protected readonly step = signal<1 | 2>(1);
+  protected readonly place = signal<FoundPlace | undefined>(undefined);
+  protected readonly isUploading = signal(false);
+  protected readonly isFinishing = signal(false);
+  protected readonly failure = signal<string | undefined>(undefined);
+  protected readonly form = form(this.#profile, (path) => {
+    validateStandardSchema(path.displayName, profileInput.shape.displayName);
+    validateStandardSchema(path.bio, profileInput.shape.bio.unwrap());
+  });
+
+  protected async saveProfile(event: Event): Promise<void> {
+    event.preventDefault();
+    const failure = await submitForm(this.form, async ({ photoUrls, ...words }) => {
+      await this.account.change({ ...words, photoUrl: photoUrls[0] ?? null });
+      await this.#draft.clear();
+      this.goTo(2);
+    });
+    this.failure.set(failure);
+  }
+
+  protected goTo(step: 1 | 2): void {
+    this.step.set(step);
+    this.failure.set(undefined);
+    this.heading().nativeElement.focus();
+  }
+
+  protected async finish(place: FoundPlace): Promise<void> {
+    this.isFinishing.set(true);
+    try {
+      await this.account.setArea(place);
+      const screen = nextScreen(this.next());
+      // Moving the samples ends their dinners, and a shared link may lead to one of those.
+      if (this.#config()?.hasSamples && !screen.startsWith('/dinners/'))
+        await this.#api.call('POST /demo/samples');
+      await this.#navigation.navigateRoot(screen, { replaceUrl: true });
+    } catch (error) {
+      this.failure.set(messageOf(error));
+    } finally {
+      this.isFinishing.set(false);
+    }
+  }
+}

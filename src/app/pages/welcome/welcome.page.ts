@@ -1,9 +1,52 @@
-import { Component } from '@angular/core';
-import { PageHeader } from '../../components/page-header';
+import { Component, computed, inject, input, signal } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { NavController } from '@ionic/angular/nav-controller';
+import type { SignedIn } from '#domain/api/auth';
+import { nextScreen } from '../../common/next-screen';
+import { Api } from '../../services/api';
+import { Dialogs } from '../../services/dialogs';
+import { ServerConfig } from '../../services/server-config';
+import { Session } from '../../services/session';
+import { CodeForm } from './code-form';
+import { EmailForm, type SentCode } from './email-form';
+import { OAuthButtons } from './oauth-buttons';
 
 @Component({
   selector: 'app-welcome',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Welcome" />',
+  imports: [CodeForm, EmailForm, IonContent, OAuthButtons],
+  templateUrl: './welcome.page.html',
+  styleUrl: './welcome.page.scss',
+  host: { '(window:online)': 'refreshConfig()' },
 })
-export default class WelcomePage {}
+export default class WelcomePage {
+  readonly #api = inject(Api);
+  readonly #dialogs = inject(Dialogs);
+  readonly #navigation = inject(NavController);
+  readonly #server = inject(ServerConfig);
+  readonly #session = inject(Session);
+
+  readonly next = input<string>();
+
+  protected readonly config = this.#server.value;
+  protected readonly sent = signal<SentCode | undefined>(undefined);
+  protected readonly lastEmail = signal('');
+  protected readonly isSharedDinner = computed(() =>
+    nextScreen(this.next()).startsWith('/dinners/'),
+  );
+
+  protected refreshConfig(): void {
+    this.#server.fetch().catch(() => undefined);
+  }
+
+  protected async trySample(role: 'cook' | 'diner'): Promise<void> {
+    await this.#dialogs.attempt(async () =>
+      this.enter(await this.#api.call('POST /auth/sample', { body: { role } })),
+    );
+  }
+
+  /** The guard of the next screen sends a newcomer through setup first. */
+  protected readonly enter = async (signedIn: SignedIn): Promise<void> => {
+    await this.#session.begin(signedIn);
+    await this.#navigation.navigateRoot(nextScreen(this.next()), { replaceUrl: true });
+  };
+}

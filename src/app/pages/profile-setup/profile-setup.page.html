@@ -1,0 +1,75 @@
+<ion-content>
+  <div class="page">
+    <div class="row progress">
+      <p class="grow small muted" [class.last]="step() === 2">Step {{ step() }} of 2</p>
+      @if (step() === 1) {
+        <button type="button" class="button plain compact" (click)="account.signOut()">
+          Sign out
+        </button>
+      } @else {
+        <button type="button" class="button plain compact" (click)="goTo(1)">Back</button>
+      }
+    </div>
+    <header class="stack">
+      <h1 #heading tabindex="-1" aria-live="polite">
+        {{ step() === 1 ? 'Say hello to your neighbours' : 'Where do you live?' }}
+      </h1>
+      <p class="muted">
+        @if (step() === 1) {
+          A name and a friendly face make it easier to knock on a door.
+        } @else {
+          We’ll show dinners close by. Neighbours see only the area’s name, never your address.
+        }
+      </p>
+    </header>
+    @if (step() === 1) {
+      <form id="profile" class="stack" novalidate (submit)="saveProfile($event)">
+        <app-photo-picker
+          label="Photo (optional)"
+          [max]="1"
+          [isRound]="true"
+          [(urls)]="form.photoUrls().value"
+          [(isBusy)]="isUploading"
+        />
+        <app-text-field
+          label="Name"
+          autocomplete="given-name"
+          hint="Your first name is plenty."
+          [countTo]="limits.displayName.max"
+          [field]="form.displayName"
+        />
+        <app-text-field
+          label="About you (optional)"
+          placeholder="What do you love to cook, or to eat?"
+          [isMultiline]="true"
+          [countTo]="limits.bio.max"
+          [field]="form.bio"
+        />
+      </form>
+    } @else {
+      <app-place-finder [(place)]="place" />
+    }
+  </div>
+</ion-content>
+<ion-footer>
+  <div class="action-bar">
+    @if (failure(); as message) {
+      <p class="error" role="alert">{{ message }}</p>
+    }
+    @if (step() === 1) {
+      <button class="button" form="profile" [disabled]="isUploading() || form().submitting()">
+        Continue
+      </button>
+    } @else {
+      @let area = place();
+      <button
+        type="button"
+        class="button"
+        [disabled]="!area || isFinishing()"
+        (click)="area && finish(area)"
+      >
+        {{ isFinishing() ? 'Laying the table…' : 'See tonight’s dinners' }}
+      </button>
+    }
+  </div>
+</ion-footer>

@@ -1,0 +1,27 @@
+// With no header above it, the content itself keeps clear of the status bar.
+:host {
+  padding-top: var(--ion-safe-area-top, 0);
+  background: var(--ground);
+}
+
+form {
+  --gap: 18px;
+}
+
+header {
+  --gap: 6px;
+}
+
+.progress p::before {
+  content: '';
+  display: block;
+  width: 96px;
+  height: 5px;
+  margin: 12px 0 6px;
+  border-radius: 3px;
+  background: linear-gradient(90deg, var(--terracotta) 50%, var(--line) 0);
+}
+
+.progress .last::before {
+  background: var(--terracotta);
+}

@@ -1,0 +1,49 @@
+<ion-content>
+  <div class="welcome" [class.checking]="sent()">
+    <div class="table gingham"><img src="table.svg" alt="" /></div>
+    <div class="page">
+      @if (sent(); as code) {
+        <app-code-form [sent]="code" [enter]="enter" (abandoned)="sent.set(undefined)" />
+      } @else {
+        <header class="stack">
+          <p class="name">Home Dinner Sharing</p>
+          <h1>Dinner’s on, just down the street</h1>
+          <p class="muted">
+            @if (isSharedDinner()) {
+              Someone has shared a dinner with you. Sign in to see it.
+            } @else {
+              Pick up a neighbour’s home cooking tonight, or share yours and earn a little.
+            }
+          </p>
+        </header>
+        <app-email-form [(email)]="lastEmail" (sent)="sent.set($event)" />
+        @if (config(); as server) {
+          <app-oauth-buttons [providers]="server.oauth" [enter]="enter" />
+          @if (server.hasSamples) {
+            <div class="stack" role="group" aria-labelledby="samples">
+              <p id="samples" class="rule small muted">or look around first</p>
+              <div class="wrap samples">
+                <button type="button" class="button soft" (click)="trySample('diner')">
+                  Sample diner
+                </button>
+                <button type="button" class="button soft" (click)="trySample('cook')">
+                  Sample cook
+                </button>
+              </div>
+            </div>
+          }
+          @if (server.operator.termsUrl || server.operator.privacyUrl) {
+            <p class="wrap legal small">
+              @if (server.operator.termsUrl; as url) {
+                <a class="button plain" [href]="url" target="_blank" rel="noopener">Terms</a>
+              }
+              @if (server.operator.privacyUrl; as url) {
+                <a class="button plain" [href]="url" target="_blank" rel="noopener">Privacy</a>
+              }
+            </p>
+          }
+        }
+      }
+    </div>
+  </div>
+</ion-content>

@@ -1,0 +1,62 @@
+import { inject, Injectable } from '@angular/core';
+import { Router } from '@angular/router';
+import { App } from '@capacitor/app';
+import { Capacitor } from '@capacitor/core';
+import { Keyboard } from '@capacitor/keyboard';
+import { StatusBar, Style } from '@capacitor/status-bar';
+import { NavController } from '@ionic/angular/nav-controller';
+import { Platform } from '@ionic/angular/platform';
+import { links } from '#domain/links';
+import { Sheets } from './sheets';
+
+/** Below Ionic's handler that closes a sheet or a dialog, and above its own that goes back. */
+const BACK_PRIORITY = 1;
+const ROOT_SCREENS = /^\/(tabs|welcome|setup)\b/;
+
+/** What the app owes to the phone around it. Browsers never load this. */
+@Injectable({ providedIn: 'root' })
+export class PhoneShell {
+  readonly #navigation = inject(NavController);
+  readonly #platform = inject(Platform);
+  readonly #router = inject(Router);
+  readonly #sheets = inject(Sheets);
+
+  start(): void {
+    followColourScheme();
+    keepFieldsUsable();
+    // Both platforms hold the link that launched the app until this listener is there.
+    void App.addListener('appUrlOpen', ({ url }) => void this.#openLink(url));
+    if (Capacitor.getPlatform() !== 'android') return;
+    // While nothing listens, the plugin steps through the web view's history and tells Ionic nothing.
+    void App.addListener('backButton', () => undefined);
+    this.#platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => this.#goBack());
+  }
+
+  async #goBack(): Promise<void> {
+    if (ROOT_SCREENS.test(this.#router.url)) await App.minimizeApp();
+    else if (!(await this.#navigation.pop())) await this.#navigation.navigateBack('/');
+  }
+
+  async #openLink(url: string): Promise<void> {
+    const listingId = /^https:\/\/[^/]+\/dinners\/([\w-]+)/.exec(url)?.[1];
+    if (!listingId) return;
+    await this.#sheets.close();
+    await this.#navigation.navigateForward(links.dinner(listingId));
+  }
+}
+
+function followColourScheme(): void {
+  const dark = matchMedia('(prefers-color-scheme: dark)');
+  const restyle = (): void =>
+    void StatusBar.setStyle({ style: dark.matches ? Style.Dark : Style.Light });
+  dark.addEventListener('change', restyle);
+  restyle();
+}
+
+function keepFieldsUsable(): void {
+  // The number pads of iOS have no Done key of their own.
+  if (Capacitor.getPlatform() === 'ios') void Keyboard.setAccessoryBarVisible({ isVisible: true });
+  void Keyboard.addListener('keyboardDidShow', () =>
+    document.activeElement?.scrollIntoView({ block: 'nearest' }),
+  );
+}
