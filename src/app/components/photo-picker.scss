@@ -73,6 +73,7 @@ progress {
 
 .add {
   gap: 2px;
+  padding-inline: 8px;
   border: 1px dashed var(--terracotta);
   background: var(--terracotta-wash);
   color: var(--terracotta);

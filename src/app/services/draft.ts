@@ -1,15 +1,6 @@
-import { computed, effect, inject, type Signal, signal, untracked } from '@angular/core';
-import type { WritableSignal } from '@angular/core';
+import { computed, effect, inject, signal, untracked, type WritableSignal } from '@angular/core';
+import type { Draft } from '../interfaces/draft';
 import { Session } from './session';
-
-export interface Draft {
-  /** Whether the form opened with what was typed before. */
-  readonly isRestored: Signal<boolean>;
-  /** Puts the form back as it began. */
-  startOver(): void;
-  /** Forgets the draft, once the form has been saved. */
-  clear(): Promise<void>;
-}
 
 interface Saved<Value> {
   original: Value;

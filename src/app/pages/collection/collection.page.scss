@@ -27,6 +27,7 @@
 @container (width < 17rem) {
   .button {
     padding-inline: 12px;
+    font-size: min(1rem, 24px);
   }
 
   .outline span {

@@ -52,7 +52,11 @@ import { SwipeCard } from '../../components/swipe-card';
       --weave: 12px;
     }
     h2 {
-      padding: 10px 12px 6px;
+      display: -webkit-box;
+      margin: 10px 12px 6px;
+      overflow: hidden;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 3;
       font-size: 1.0625rem;
     }
     p {

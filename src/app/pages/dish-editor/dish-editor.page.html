@@ -3,14 +3,7 @@
 <ion-content>
   <div class="page">
     @if (isReady()) {
-      @if (draft.isRestored()) {
-        <p class="callout herb restored" role="status">
-          We kept what you had entered.
-          <button type="button" class="button plain compact" (click)="draft.startOver()">
-            Start over
-          </button>
-        </p>
-      }
+      <app-draft-notice [draft]="draft" />
       <app-photo-picker
         label="Photos"
         [max]="limits.photos"
@@ -39,7 +32,9 @@
         @let unanswered = form.allergens().touched() ? form.allergens().errors()[0] : undefined;
         <p class="hint small muted" aria-live="polite">
           <span [class.error]="unanswered">
-            {{ unanswered?.message ?? 'Choose all that it contains. Think of stocks and sauces too.' }}
+            {{
+              unanswered?.message ?? 'Choose all that it contains. Think of stocks and sauces too.'
+            }}
           </span>
         </p>
         <label lastChoice class="choice">

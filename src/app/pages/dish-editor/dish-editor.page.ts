@@ -12,6 +12,7 @@ import { listAllergens } from '../../common/allergen-names';
 import { DISH_TAG_CHOICES } from '../../common/dish-tags';
 import { submitForm } from '../../common/submit-form';
 import { AllergenPicker } from '../../components/allergen-picker';
+import { DraftNotice } from '../../components/draft-notice';
 import { PageHeader } from '../../components/page-header';
 import { PhotoPicker } from '../../components/photo-picker';
 import { QueryState } from '../../components/query-state';
@@ -24,20 +25,18 @@ import { dishForm, type DishModel, toModel } from './dish-form';
 
 @Component({
   selector: 'app-dish-editor',
-  imports: [AllergenPicker, IonContent, IonFooter, PageHeader, PhotoPicker, QueryState, TextField],
+  imports: [
+    AllergenPicker,
+    DraftNotice,
+    IonContent,
+    IonFooter,
+    PageHeader,
+    PhotoPicker,
+    QueryState,
+    TextField,
+  ],
   templateUrl: './dish-editor.page.html',
-  styles: `
-    .hint {
-      margin: -2px 0 10px;
-    }
-    .restored {
-      flex-wrap: wrap;
-      align-items: center;
-      justify-content: space-between;
-      gap: 0;
-      padding-block: 2px;
-    }
-  `,
+  styles: '.hint { margin: -2px 0 10px; }',
 })
 export default class DishEditorPage {
   readonly #api = inject(Api);

@@ -29,8 +29,13 @@ import { PayoutAccountSheet } from './payout-account.sheet';
   ],
   templateUrl: './earnings.page.html',
   styles: `
-    .account .grow {
-      flex-basis: 10rem;
+    .account {
+      display: flex;
+      gap: 12px;
+
+      .grow {
+        flex-basis: 10rem;
+      }
     }
     .card > a {
       display: block;

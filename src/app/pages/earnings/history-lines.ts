@@ -26,7 +26,7 @@ export function dinnerLine(dinner: DinnerEarnings): HistoryLine {
   const { currency, releaseAt, status, timeZone } = dinner;
   const day = formatWhen(dinner.pickupStart, 'day', timeZone);
   const fee = formatMoney(dinner.feeMinor, currency);
-  const details = [`${day} · ${countOf(dinner.portions, 'portion')} · ${fee} fee`];
+  const details = [`${day} · ${countOf(dinner.portions, 'portion')}`, `After a fee of ${fee}`];
   if (status === 'held') details.push('Waits until a reported problem is settled');
   if (releaseAt) details.push(`Available ${formatWhen(releaseAt, 'dayAndTime', timeZone)}`);
   const amount = formatMoney(dinner.earnedMinor, currency);

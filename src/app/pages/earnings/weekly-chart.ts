@@ -24,7 +24,9 @@ const DAY_AND_MONTH = new Intl.DateTimeFormat(undefined, {
             <span class="visually-hidden">
               Week of {{ bar.label }}: {{ bar.earnedMinor | money: currency() }}
             </span>
-            <span class="track"><span [style.height.%]="bar.height"></span></span>
+            <span class="track"
+              ><span [class.none]="!bar.height" [style.height.%]="bar.height"></span
+            ></span>
             <span class="week muted" aria-hidden="true">{{ bar.label }}</span>
           </li>
         }
@@ -52,6 +54,9 @@ const DAY_AND_MONTH = new Intl.DateTimeFormat(undefined, {
         min-height: 2px;
         border-radius: 6px 6px 0 0;
         background: var(--herb);
+      }
+      > .none {
+        background: var(--line);
       }
     }
     .week {

@@ -19,7 +19,7 @@ import { ServerConfig } from '../../services/server-config';
       <label class="label" [for]="id">Pickup code</label>
       <div class="wrap">
         <input
-          class="input display"
+          class="input"
           type="text"
           inputmode="numeric"
           autocomplete="off"
@@ -30,7 +30,11 @@ import { ServerConfig } from '../../services/server-config';
           [attr.aria-describedby]="id + '-problem'"
           (input)="failure.set(undefined)"
         />
-        <button class="button" [disabled]="form.code().disabled() || form().submitting()">
+        <button
+          class="button"
+          [class.soft]="!form().valid()"
+          [disabled]="form.code().disabled() || form().submitting()"
+        >
           Confirm pickup
         </button>
       </div>
@@ -43,6 +47,7 @@ import { ServerConfig } from '../../services/server-config';
       width: 0;
       padding-block: 6px;
       font-size: 1.375rem;
+      font-weight: 600;
       letter-spacing: 0.25em;
       text-align: center;
 

@@ -19,11 +19,13 @@
           </app-empty-state>
           <div>
             <h2>Reservations</h2>
-            <p class="small muted">Everyone here was given your address, and nobody else.</p>
+            <p class="small muted">Only these people were given your address.</p>
           </div>
           @for (group of groups(); track group.slot) {
             <section class="stack" style="--gap: 8px">
-              <h3>{{ group.slot ? (group.slot | when: 'time' : dinner.timeZone) : 'Not coming' }}</h3>
+              <h3>
+                {{ group.slot ? (group.slot | when: 'time' : dinner.timeZone) : 'Not coming' }}
+              </h3>
               <ul class="card divided">
                 @for (reservation of group.reservations; track reservation.id) {
                   <li>

@@ -13,7 +13,7 @@ import { PickupAddressSheet } from '../pickup-address/pickup-address.sheet';
   styles: `
     .place,
     .declaration {
-      padding: 12px 12px 12px 16px;
+      padding: 12px;
     }
     .place {
       flex-wrap: wrap;

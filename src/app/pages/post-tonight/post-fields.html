@@ -37,7 +37,7 @@
 <app-text-field
   label="Note (optional)"
   placeholder="Bring a container if you can."
-  hint="Shown with the dinner, so leave your address out."
+  hint="It’s public, so leave your address out."
   [isMultiline]="true"
   [field]="fields.note"
   [countTo]="maxNoteLength"

@@ -3,13 +3,13 @@
 <ion-content>
   <div class="page">
     @if (dish(); as dish) {
-      <app-dish-choice class="card" [dish]="dish">
+      <app-dish-choice #top tabindex="-1" class="card" [dish]="dish">
         @if (dishes.items().length > 1) {
           <button
             type="button"
             class="button plain compact"
             aria-label="Change dish"
-            (click)="chosenId.set(undefined)"
+            (click)="choose(undefined)"
           >
             Change
           </button>
@@ -28,6 +28,7 @@
           Last time’s price was in {{ dish.lastPosted.currency }}. Check the one we suggest.
         </p>
       }
+      <app-draft-notice [draft]="draft" />
       <app-pickup-place [(hasDeclared)]="hasDeclared" />
       <app-post-fields [post]="post" />
     } @else {
@@ -36,9 +37,9 @@
           <p>Save something you love to cook, then post it here in a moment.</p>
           <a class="button" routerLink="/dishes/new">Add your first dish</a>
         </app-empty-state>
-        <h2>What are you cooking?</h2>
+        <h2 #top tabindex="-1">What are you cooking?</h2>
         @for (choice of dishes.items(); track choice.id) {
-          <button type="button" class="card pressable" (click)="chosenId.set(choice.id)">
+          <button type="button" class="card pressable" (click)="choose(choice.id)">
             <app-dish-choice [dish]="choice" />
           </button>
         }

@@ -1,4 +1,15 @@
-import { Component, computed, inject, input, linkedSignal, signal, viewChild } from '@angular/core';
+import {
+  afterNextRender,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  Injector,
+  input,
+  linkedSignal,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
@@ -7,6 +18,7 @@ import { restaurantOutline } from 'ionicons/icons';
 import type { OwnDish } from '#domain/api/dishes';
 import { links } from '#domain/links';
 import { submitForm } from '../../common/submit-form';
+import { DraftNotice } from '../../components/draft-notice';
 import { EmptyState } from '../../components/empty-state';
 import { PageHeader } from '../../components/page-header';
 import { QueryState } from '../../components/query-state';
@@ -25,6 +37,7 @@ import { PostForm } from './post-form';
   selector: 'app-post-tonight',
   imports: [
     DishChoice,
+    DraftNotice,
     EmptyState,
     IonContent,
     IonFooter,
@@ -40,10 +53,12 @@ export default class PostTonightPage {
   readonly #account = inject(Account);
   readonly #api = inject(Api);
   readonly #haptics = inject(HAPTICS);
+  readonly #injector = inject(Injector);
   readonly #navigation = inject(NavController);
   /** Makes a second tap, or a retry after a lost reply, give the same dinner. */
   readonly #requestId = crypto.randomUUID();
   private readonly place = viewChild(PickupPlace);
+  private readonly top = viewChild<unknown, ElementRef<HTMLElement>>('top', { read: ElementRef });
 
   readonly dishId = input<string>();
 
@@ -68,12 +83,18 @@ export default class PostTonightPage {
   protected readonly dish = computed(() => this.#listedDish() ?? this.#unlistedDish.value());
 
   protected readonly post = new PostForm(this.dish);
-  readonly #draft = keepDraft(() => {
+  protected readonly draft = keepDraft(() => {
     const dish = this.dish();
     return dish && `post/${dish.id}`;
   }, this.post.model);
   protected readonly hasDeclared = signal(false);
   protected readonly failure = signal<string | undefined>(undefined);
+
+  /** The button that was pressed goes away, so focus moves to the top of what replaces it. */
+  protected choose(dishId: string | undefined): void {
+    this.chosenId.set(dishId);
+    afterNextRender(() => this.top()?.nativeElement.focus(), { injector: this.#injector });
+  }
 
   protected async publish(dish: OwnDish): Promise<void> {
     this.failure.set(undefined);
@@ -83,7 +104,7 @@ export default class PostTonightPage {
       const body = { ...this.post.toListing(), dishId: dish.id, requestId: this.#requestId };
       const { id } = await this.#api.call('POST /listings', { body });
       this.#haptics.success();
-      await this.#draft.clear();
+      await this.draft.clear();
       await this.#navigation.navigateForward(links.myListing(id), { replaceUrl: true });
     });
     this.failure.set(failure);
