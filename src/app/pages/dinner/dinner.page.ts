@@ -1,9 +1,96 @@
-import { Component } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { shareOutline } from 'ionicons/icons';
+import type { Listing } from '#domain/api/listings';
+import { links } from '#domain/links';
+import { distanceWording, whyUnavailable } from '../../common/dinner-wording';
+import { DISH_TAG_NAMES } from '../../common/dish-tags';
+import { MoneyPipe } from '../../common/money.pipe';
+import { PickupWindowPipe, WhenPipe } from '../../common/when.pipe';
+import { AllergenChips } from '../../components/allergen-chips';
+import { CookRow } from '../../components/cook-row';
 import { PageHeader } from '../../components/page-header';
+import { PickupAddress } from '../../components/pickup-address';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Connection } from '../../services/connection';
+import { onPortionsChange } from '../../services/live-portions';
+import { query } from '../../services/query';
+import { ServerConfig } from '../../services/server-config';
+import { Session } from '../../services/session';
+import { Sharing } from '../../services/sharing';
+import { Sheets } from '../../services/sheets';
+import { UpcomingReservations } from '../../services/upcoming-reservations';
+import { ReserveSheet } from '../reserve/reserve.sheet';
+import { PhotoGallery } from './photo-gallery';
+import { SwipeToReserve } from './swipe-to-reserve';
 
 @Component({
   selector: 'app-dinner',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Dinner" />',
+  imports: [
+    AllergenChips,
+    CookRow,
+    IonContent,
+    IonFooter,
+    IonIcon,
+    MoneyPipe,
+    PageHeader,
+    PhotoGallery,
+    PickupAddress,
+    PickupWindowPipe,
+    PullToRefresh,
+    QueryState,
+    RouterLink,
+    SwipeToReserve,
+    WhenPipe,
+  ],
+  templateUrl: './dinner.page.html',
+  styleUrl: './dinner.page.scss',
 })
-export default class DinnerPage {}
+export default class DinnerPage {
+  readonly #sheets = inject(Sheets);
+  readonly #now = inject(ServerConfig).now;
+  readonly #upcoming = inject(UpcomingReservations).list.items;
+
+  readonly id = input.required<string>();
+
+  protected readonly user = inject(Session).user;
+  protected readonly isOnline = inject(Connection).isOnline;
+  protected readonly sharing = inject(Sharing);
+  protected readonly shareIcon = shareOutline;
+  protected readonly links = links;
+  protected readonly tagNames = DISH_TAG_NAMES;
+  protected readonly distanceWording = distanceWording;
+
+  protected readonly listing = query('GET /listings/:id', {
+    input: () => ({ params: { id: this.id() } }),
+    refreshOn: ['listings', 'reservations'],
+  });
+  protected readonly isOwn = computed(() => this.listing.value()?.cookId === this.user()?.id);
+  protected readonly unavailable = computed(() => {
+    const listing = this.listing.value();
+    return listing && whyUnavailable(listing, this.#now());
+  });
+  /** The device saves the address with the reservation alone. */
+  protected readonly reservation = computed(() =>
+    this.#upcoming().find(
+      ({ listingId, status }) => listingId === this.id() && status === 'confirmed',
+    ),
+  );
+
+  constructor() {
+    onPortionsChange((patch) => this.listing.update(patch));
+  }
+
+  protected async reserve(dinner: Listing): Promise<void> {
+    await this.#sheets.open(ReserveSheet, { dinner });
+  }
+
+  protected async report(): Promise<void> {
+    const { ReportSheet } = await import('../report/report.sheet');
+    await this.#sheets.open(ReportSheet, { targetType: 'listing', targetId: this.id() });
+  }
+}

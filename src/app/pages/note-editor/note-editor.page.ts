@@ -1,9 +1,117 @@
-import { Component } from '@angular/core';
+import { Component, computed, effect, inject, input, signal } from '@angular/core';
+import { form, validateStandardSchema } from '@angular/forms/signals';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { NavController } from '@ionic/angular/nav-controller';
+import { heart } from 'ionicons/icons';
+import { noteInput } from '#domain/api/notes';
+import { TEXT_LIMITS } from '#domain/limits';
+import { links } from '#domain/links';
+import { firstName } from '#domain/text';
+import { noteAction } from '../../common/note-action';
+import { submitForm } from '../../common/submit-form';
+import { DinnerRow } from '../../components/dinner-row';
+import { EmptyState } from '../../components/empty-state';
 import { PageHeader } from '../../components/page-header';
+import { PhotoPicker } from '../../components/photo-picker';
+import { QueryState } from '../../components/query-state';
+import { TextField } from '../../components/text-field';
+import { Api } from '../../services/api';
+import { Dialogs } from '../../services/dialogs';
+import { keepDraft } from '../../services/draft';
+import { query } from '../../services/query';
+import { ServerConfig } from '../../services/server-config';
+import { HeartsPicker } from './hearts-picker';
+
+interface Typed {
+  text: string;
+  hearts: number | null;
+  photoUrl: string | null;
+}
 
 @Component({
   selector: 'app-note-editor',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Warm note" />',
+  imports: [
+    DinnerRow,
+    EmptyState,
+    HeartsPicker,
+    IonContent,
+    IonFooter,
+    PageHeader,
+    PhotoPicker,
+    QueryState,
+    TextField,
+  ],
+  templateUrl: './note-editor.page.html',
 })
-export default class NoteEditorPage {}
+export default class NoteEditorPage {
+  readonly #api = inject(Api);
+  readonly #navigation = inject(NavController);
+  readonly #dialogs = inject(Dialogs);
+  readonly #config = inject(ServerConfig);
+  readonly #typed = signal<Typed>({ text: '', hearts: null, photoUrl: null });
+
+  readonly id = input.required<string>();
+
+  protected readonly heartIcon = heart;
+  protected readonly maxLength = TEXT_LIMITS.warmNote.max;
+  protected readonly backTo = computed(() => links.reservation(this.id()));
+
+  // Never from a saved copy, which could be older than the note.
+  protected readonly reservation = query('GET /reservations/:id', {
+    input: () => ({ params: { id: this.id() } }),
+    save: 'nothing',
+  });
+  protected readonly existing = query('GET /reservations/:id/note', {
+    input: () =>
+      this.reservation.value()?.noteWrittenAt ? { params: { id: this.id() } } : undefined,
+    save: 'nothing',
+  });
+  protected readonly cookName = computed(() =>
+    firstName(this.reservation.value()?.dinner.cook.displayName ?? ''),
+  );
+
+  /** Settled once, so that a note written meanwhile on another device is never overwritten. */
+  protected readonly mode = signal<'new' | 'edit' | 'closed' | undefined>(undefined);
+  protected readonly isOpen = computed(() => this.mode() === 'new' || this.mode() === 'edit');
+  protected readonly note = form(this.#typed, (path) => validateStandardSchema(path, noteInput));
+  protected readonly draft = keepDraft(
+    () => (this.isOpen() ? `note/${this.id()}` : undefined),
+    this.#typed,
+  );
+  protected readonly photoUrls = computed(() => {
+    const url = this.note.photoUrl().value();
+    return url ? [url] : [];
+  });
+  protected readonly isUploading = signal(false);
+  protected readonly failure = signal<string | undefined>(undefined);
+
+  constructor() {
+    effect(() => {
+      const [reservation, existing] = [this.reservation.value(), this.existing.value()];
+      if (this.mode() || !reservation) return;
+      if (!noteAction(reservation, this.#config.exactNow())) return this.mode.set('closed');
+      if (!reservation.noteWrittenAt) return this.mode.set('new');
+      if (!existing) return;
+      this.#typed.set({
+        text: existing.text,
+        hearts: existing.hearts,
+        photoUrl: existing.photoUrl,
+      });
+      this.mode.set('edit');
+    });
+  }
+
+  protected async send(): Promise<void> {
+    const failure = await submitForm(this.note, async (body) => {
+      const isNew = this.mode() === 'new';
+      const endpoint = isNew ? 'POST /reservations/:id/note' : 'PUT /reservations/:id/note';
+      await this.#api.call(endpoint, { params: { id: this.id() }, body });
+      await this.draft.clear();
+      void this.#dialogs.toast(isNew ? `Sent to ${this.cookName()}. Thank you!` : 'Note saved');
+      if (await this.#navigation.pop()) return;
+      await this.#navigation.navigateBack(this.backTo(), { replaceUrl: true });
+    });
+    this.failure.set(failure);
+  }
+}

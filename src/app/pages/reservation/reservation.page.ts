@@ -1,9 +1,111 @@
-import { Component } from '@angular/core';
+import { Component, computed, effect, inject, input } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import type { Reservation } from '#domain/api/reservations';
+import { links } from '#domain/links';
+import { canReportProblem } from '#domain/reservation-terms';
+import { countOf } from '#domain/text';
+import { MoneyPipe } from '../../common/money.pipe';
+import { noteAction } from '../../common/note-action';
+import { statusWording } from '../../common/reservation-wording';
+import { AllergenChips } from '../../components/allergen-chips';
+import { CancellationTerms } from '../../components/cancellation-terms';
+import { CookRow } from '../../components/cook-row';
+import { DinnerRow } from '../../components/dinner-row';
+import { NoteCard } from '../../components/note-card';
 import { PageHeader } from '../../components/page-header';
+import { PickupTicket } from '../../components/pickup-ticket';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Connection } from '../../services/connection';
+import { query } from '../../services/query';
+import { ServerConfig } from '../../services/server-config';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import { UpcomingReservations } from '../../services/upcoming-reservations';
+import { CancelReservationSheet } from '../cancel-reservation/cancel-reservation.sheet';
+import { ReserveSheet } from '../reserve/reserve.sheet';
+import { ReservationStatus } from './reservation-status';
 
 @Component({
   selector: 'app-reservation',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Reservation" />',
+  imports: [
+    AllergenChips,
+    CancellationTerms,
+    CookRow,
+    DinnerRow,
+    IonContent,
+    MoneyPipe,
+    NoteCard,
+    PageHeader,
+    PickupTicket,
+    PullToRefresh,
+    QueryState,
+    ReservationStatus,
+    RouterLink,
+  ],
+  templateUrl: './reservation.page.html',
+  styles: `
+    .dinner {
+      color: inherit;
+      text-decoration: none;
+    }
+    .divided > * {
+      padding: 12px var(--gutter);
+    }
+  `,
 })
-export default class ReservationPage {}
+export default class ReservationPage {
+  readonly #sheets = inject(Sheets);
+
+  readonly id = input.required<string>();
+
+  protected readonly user = inject(Session).user;
+  protected readonly now = inject(ServerConfig).now;
+  protected readonly isOnline = inject(Connection).isOnline;
+  protected readonly links = links;
+  protected readonly words = { countOf, noteAction, statusWording };
+
+  protected readonly upcoming = inject(UpcomingReservations).list;
+  protected readonly fetched = query('GET /reservations/:id', {
+    input: () => ({ params: { id: this.id() } }),
+    refreshOn: ['reservations'],
+  });
+  /** Offline, only the upcoming list has the code and address. */
+  protected readonly reservation = computed(
+    () => this.upcoming.items().find(({ id }) => id === this.id()) ?? this.fetched.value(),
+  );
+  /** The server offers this from the start of pickup, which may come while the screen is open. */
+  protected readonly canReportProblem = computed(() => {
+    const reservation = this.reservation();
+    if (!reservation || reservation.problem) return reservation?.problem === 'can_report';
+    const pickupStart = new Date(reservation.dinner.pickupStart);
+    return canReportProblem({ ...reservation, pickupStart, releaseAt: null }, this.now());
+  });
+  protected readonly note = query('GET /reservations/:id/note', {
+    input: () => (this.reservation()?.noteWrittenAt ? { params: { id: this.id() } } : undefined),
+    refreshOn: ['reservations'],
+  });
+
+  constructor() {
+    const router = inject(Router);
+    effect(() => {
+      const reservation = this.reservation();
+      if (!reservation || reservation.dinerId === this.user()?.id) return;
+      void router.navigateByUrl(links.myListing(reservation.listingId), { replaceUrl: true });
+    });
+  }
+
+  protected async finishPaying({ dinner, portions }: Reservation): Promise<void> {
+    await this.#sheets.open(ReserveSheet, { dinner, portions });
+  }
+
+  protected async cancel(reservation: Reservation): Promise<void> {
+    await this.#sheets.open(CancelReservationSheet, { reservation });
+  }
+
+  protected async reportProblem(reservation: Reservation): Promise<void> {
+    const { ProblemSheet } = await import('../problem/problem.sheet');
+    await this.#sheets.open(ProblemSheet, { reservation });
+  }
+}

@@ -1,9 +1,72 @@
-import { Component } from '@angular/core';
+import { Component, inject, signal } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import type { DinnerSummary } from '#domain/api/listings';
+import { SECOND } from '#domain/time';
+import { whyUnavailable } from '../../common/dinner-wording';
+import { DinnerCard } from '../../components/dinner-card';
+import { HeaderLinks } from '../../components/header-links';
 import { PageHeader } from '../../components/page-header';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Connection } from '../../services/connection';
+import { Dialogs } from '../../services/dialogs';
+import { ServerConfig } from '../../services/server-config';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import type * as Reserve from '../reserve/reserve.sheet';
+import { Feed } from './feed';
+import { FeedControls } from './feed-controls';
+import { FeedMap } from './feed-map';
+import { NoDinners } from './no-dinners';
+import { SearchArea } from './search-area';
+
+const loadReserveSheet = (): Promise<typeof Reserve> => import('../reserve/reserve.sheet');
+
+/** Late enough not to compete with the first photos, and early enough for the first swipe. */
+const PREFETCH_DELAY = 3 * SECOND;
 
 @Component({
   selector: 'app-tonight',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Tonight" />',
+  imports: [
+    DinnerCard,
+    FeedControls,
+    FeedMap,
+    HeaderLinks,
+    IonContent,
+    NoDinners,
+    PageHeader,
+    PullToRefresh,
+    QueryState,
+  ],
+  providers: [Feed, SearchArea],
+  templateUrl: './tonight.page.html',
+  styleUrl: './tonight.page.scss',
 })
-export default class TonightPage {}
+export default class TonightPage {
+  readonly #sheets = inject(Sheets);
+  readonly #dialogs = inject(Dialogs);
+
+  protected readonly list = inject(Feed).list;
+  protected readonly user = inject(Session).user;
+  protected readonly now = inject(ServerConfig).now;
+  protected readonly isOnline = inject(Connection).isOnline;
+  protected readonly showsMap = signal(false);
+  protected readonly whyUnavailable = whyUnavailable;
+
+  constructor() {
+    setTimeout(() => {
+      if (this.isOnline()) loadReserveSheet().catch(() => undefined);
+    }, PREFETCH_DELAY);
+  }
+
+  protected async reserve(dinner: DinnerSummary): Promise<void> {
+    await this.#dialogs.attempt(async () =>
+      this.#sheets.open((await loadReserveSheet()).ReserveSheet, { dinner }),
+    );
+  }
+
+  protected leaveMap(): void {
+    this.showsMap.set(false);
+    void this.#dialogs.toast('The map didn’t load, so here is the list.');
+  }
+}

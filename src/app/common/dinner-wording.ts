@@ -1,0 +1,23 @@
+import type { DinnerSummary } from '#domain/api/listings';
+import { isLive } from '#domain/listings';
+
+const kilometres = new Intl.NumberFormat(undefined, {
+  style: 'unit',
+  unit: 'kilometer',
+  maximumFractionDigits: 1,
+});
+
+/** Distances are between cells of a grid, so a close neighbour's is nothing. */
+export function distanceWording(distanceKm: number): string {
+  return distanceKm < 0.1 ? 'Very close' : `${kilometres.format(distanceKm)} away`;
+}
+
+/** Why a dinner cannot be reserved, if it cannot. */
+export function whyUnavailable(
+  { status, pickupEnd }: Pick<DinnerSummary, 'status' | 'pickupEnd'>,
+  now: Date,
+): string | undefined {
+  if (status === 'cancelled') return 'Cancelled';
+  if (!isLive(status) || now >= new Date(pickupEnd)) return 'Pickup has ended';
+  return status === 'sold_out' ? 'Sold out' : undefined;
+}

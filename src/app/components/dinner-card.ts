@@ -1,0 +1,33 @@
+import { Component, computed, input, output } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { Allergen } from '#domain/allergens';
+import type { DinnerCard as Dinner } from '#domain/api/listings';
+import { firstName } from '#domain/text';
+import { distanceWording } from '../common/dinner-wording';
+import { MoneyPipe } from '../common/money.pipe';
+import { PickupWindowPipe } from '../common/when.pipe';
+import { AllergenChips } from './allergen-chips';
+import { Avatar } from './avatar';
+import { DishPhoto } from './dish-photo';
+import { SwipeCard } from './swipe-card';
+
+/** A dinner on offer. A tap opens it; a swipe, or its button, asks to reserve it. */
+@Component({
+  selector: 'app-dinner-card',
+  imports: [AllergenChips, Avatar, DishPhoto, MoneyPipe, PickupWindowPipe, RouterLink, SwipeCard],
+  templateUrl: './dinner-card.html',
+  styleUrl: './dinner-card.scss',
+})
+export class DinnerCard {
+  readonly dinner = input.required<Dinner>();
+  readonly avoided = input<readonly Allergen[]>();
+  /** Why it cannot be reserved, shown in place of the portions left. */
+  readonly unavailable = input<string>();
+  readonly isOffline = input(false);
+  readonly isPriority = input(false);
+  readonly reserve = output();
+
+  protected readonly cookName = computed(() => firstName(this.dinner().cook.displayName));
+  protected readonly distance = computed(() => distanceWording(this.dinner().distanceKm));
+  protected readonly isDisabled = computed(() => this.isOffline() || !!this.unavailable());
+}

@@ -1,0 +1,43 @@
+import { Component, computed, input } from '@angular/core';
+import type { Reservation } from '#domain/api/reservations';
+import { countOf, firstName } from '#domain/text';
+import { WhenPipe } from '../common/when.pipe';
+import { PickupAddress } from './pickup-address';
+
+/** What a diner needs at the door: the code, the time and the address. */
+@Component({
+  selector: 'app-pickup-ticket',
+  imports: [PickupAddress, WhenPipe],
+  template: `
+    @let held = reservation();
+    <div class="hem gingham"></div>
+    <div class="stub">
+      <p class="small muted">Tell {{ cookName() }} this pickup code</p>
+      <p class="code display" role="img" [attr.aria-label]="'Pickup code ' + spokenCode()">
+        {{ held.pickupCode }}
+      </p>
+      <p>
+        <b>{{
+          held.pickupSlot ?? held.dinner.pickupStart | when: 'dayAndTime' : held.dinner.timeZone
+        }}</b>
+        · {{ portions() }}
+      </p>
+    </div>
+    @if (held.address; as address) {
+      <app-pickup-address [address]="address" />
+    }
+  `,
+  styleUrl: './pickup-ticket.scss',
+})
+export class PickupTicket {
+  readonly reservation = input.required<Reservation>();
+
+  protected readonly cookName = computed(() =>
+    firstName(this.reservation().dinner.cook.displayName),
+  );
+  protected readonly portions = computed(() => countOf(this.reservation().portions, 'portion'));
+  /** Digit by digit, or a screen reader would drop a leading zero. */
+  protected readonly spokenCode = computed(() =>
+    Array.from(this.reservation().pickupCode ?? '').join(' '),
+  );
+}

@@ -1,0 +1,37 @@
+@let amount = reservation().amountMinor | money: reservation().currency;
+<app-sheet-frame heading="Cancel this reservation?">
+  <app-dinner-row [dinner]="reservation().dinner" />
+  @if (isFree()) {
+    <div class="callout herb">
+      <h3>Full refund</h3>
+      <p>{{ amount }} goes back to your card, and we’ll tell {{ cookName() }}.</p>
+    </div>
+    @if (!reservation().allergensAdded.length) {
+      <p class="small muted">
+        After {{ weeklyLimit }} refunded cancellations in a week, reserving pauses for a day.
+      </p>
+    }
+  } @else {
+    <div class="callout danger">
+      <h3>No refund</h3>
+      <p>
+        Free cancellation has ended, as {{ cookName() }} may already be cooking. You won’t get your
+        {{ amount }} back.
+      </p>
+    </div>
+  }
+  <div actions class="action-bar">
+    @if (failure(); as message) {
+      <p class="error" role="alert">{{ message }}</p>
+    }
+    <button
+      type="button"
+      class="button danger"
+      [disabled]="isCancelling()"
+      (click)="cancel(!isFree())"
+    >
+      {{ isFree() ? 'Cancel and refund ' + amount : 'Cancel anyway' }}
+    </button>
+    <button type="button" class="button outline" (click)="sheets.close()">Keep my dinner</button>
+  </div>
+</app-sheet-frame>

@@ -1,0 +1,53 @@
+import { Component, computed, inject, input, signal } from '@angular/core';
+import type { Reservation } from '#domain/api/reservations';
+import { cancelsForFree, REFUNDED_CANCELLATIONS } from '#domain/reservation-terms';
+import { firstName } from '#domain/text';
+import { hasCode, messageOf } from '../../common/api-error';
+import { MoneyPipe } from '../../common/money.pipe';
+import { DinnerRow } from '../../components/dinner-row';
+import { SheetFrame } from '../../components/sheet-frame';
+import { Api } from '../../services/api';
+import { ServerConfig } from '../../services/server-config';
+import { Sheets } from '../../services/sheets';
+
+/** Says what cancelling does to the diner's money, before they confirm it. */
+@Component({
+  selector: 'app-cancel-reservation',
+  imports: [DinnerRow, MoneyPipe, SheetFrame],
+  templateUrl: './cancel-reservation.sheet.html',
+  styles: '.callout { flex-direction: column; gap: 4px; }',
+})
+export class CancelReservationSheet {
+  readonly #api = inject(Api);
+  readonly #now = inject(ServerConfig).now;
+  /** The deadline can pass between our last look at the clock and the tap. */
+  readonly #serverRefusedRefund = signal(false);
+
+  readonly reservation = input.required<Reservation>();
+
+  protected readonly sheets = inject(Sheets);
+  protected readonly weeklyLimit = REFUNDED_CANCELLATIONS.max;
+  protected readonly isCancelling = signal(false);
+  protected readonly failure = signal<string | undefined>(undefined);
+  protected readonly cookName = computed(() =>
+    firstName(this.reservation().dinner.cook.displayName),
+  );
+  protected readonly isFree = computed(() => {
+    const { dinner, allergensAdded } = this.reservation();
+    const terms = { pickupStart: new Date(dinner.pickupStart), allergensAdded };
+    return cancelsForFree(terms, this.#now()) && !this.#serverRefusedRefund();
+  });
+
+  protected async cancel(acceptNoRefund: boolean): Promise<void> {
+    this.isCancelling.set(true);
+    try {
+      const params = { id: this.reservation().id };
+      await this.#api.call('POST /reservations/:id/cancel', { params, body: { acceptNoRefund } });
+      await this.sheets.close();
+    } catch (error) {
+      if (hasCode(error, 'no_refund')) this.#serverRefusedRefund.set(true);
+      this.failure.set(messageOf(error));
+      this.isCancelling.set(false);
+    }
+  }
+}

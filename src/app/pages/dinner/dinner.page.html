@@ -1,0 +1,107 @@
+@let dinner = listing.value();
+<app-page-header heading="Dinner" backTo="/tabs/tonight">
+  @if (dinner) {
+    <button
+      type="button"
+      class="icon-button"
+      aria-label="Share"
+      (click)="sharing.shareDinner(dinner)"
+    >
+      <ion-icon [icon]="shareIcon" aria-hidden="true" />
+    </button>
+  }
+</app-page-header>
+
+<ion-content>
+  <app-pull-to-refresh [queries]="[listing]" />
+  <div class="page">
+    <app-query-state skeleton="cards" [query]="listing">
+      @if (dinner) {
+        <app-photo-gallery [urls]="dinner.dishSnapshot.photoUrls" [name]="dinner.dishName" />
+        <div class="stack">
+          <h2 class="name">{{ dinner.dishName }}</h2>
+          <div class="wrap">
+            <p class="price">
+              <span class="display">{{
+                dinner.pricePerPortionMinor | money: dinner.currency
+              }}</span>
+              <span class="small muted"> a portion</span>
+            </p>
+            @for (tag of dinner.dishSnapshot.tags; track tag) {
+              <span class="tag terracotta">{{ tagNames[tag] }}</span>
+            }
+            <span class="tag" [class.herb]="!unavailable()">
+              {{ unavailable() ?? dinner.portionsLeft + ' left' }}
+            </span>
+          </div>
+          @if (dinner.dishSnapshot.description; as description) {
+            <p class="written">{{ description }}</p>
+          }
+          <app-allergen-chips [allergens]="dinner.allergens" [avoided]="user()?.avoidAllergens" />
+        </div>
+
+        <div class="card divided facts">
+          <p>
+            <span class="small muted">Pickup</span><br />
+            <b>
+              {{ dinner.pickupStart | when: 'day' : dinner.timeZone }}, {{ dinner | pickupWindow }}
+            </b>
+          </p>
+          @if (dinner.address ?? reservation()?.address; as address) {
+            <app-pickup-address [address]="address" />
+          } @else {
+            <p>
+              <span class="small muted">Neighbourhood</span><br />
+              <b>{{ dinner.areaLabel }}</b>
+              @if (dinner.distanceKm !== null) {
+                · {{ distanceWording(dinner.distanceKm) }}
+              }
+              <br />
+              <span class="small muted">You get the exact address once you have paid.</span>
+            </p>
+          }
+          @if (dinner.note; as note) {
+            <p>
+              <span class="small muted">Note from the cook</span><br />
+              <span class="written">{{ note }}</span>
+            </p>
+          }
+          <app-cook-row [cook]="dinner.cook" [canMessage]="!isOwn()" />
+        </div>
+        @if (!isOwn()) {
+          <button type="button" class="button plain compact" (click)="report()">
+            Report this dinner
+          </button>
+        }
+      }
+    </app-query-state>
+  </div>
+</ion-content>
+
+@if (dinner) {
+  <ion-footer>
+    <div class="action-bar">
+      @if (isOwn()) {
+        <a class="button" [routerLink]="links.myListing(dinner.id)">Manage my listing</a>
+      } @else if (reservation(); as reserved) {
+        <div class="wrap reserved">
+          @if (!unavailable()) {
+            <button
+              type="button"
+              class="button outline"
+              [disabled]="!isOnline()"
+              (click)="reserve(dinner)"
+            >
+              Reserve more
+            </button>
+          }
+          <a class="button" [routerLink]="links.reservation(reserved.id)">Show pickup code</a>
+        </div>
+      } @else if (unavailable()) {
+        <a class="button soft" routerLink="/tabs/tonight">See other dinners</a>
+      } @else {
+        <app-swipe-to-reserve [disabled]="!isOnline()" (reserve)="reserve(dinner)" />
+      }
+    </div>
+  </ion-footer>
+}

@@ -1,0 +1,83 @@
+import { Component, computed, input, signal } from '@angular/core';
+import { DishPhoto } from '../../components/dish-photo';
+
+/** A dish's photos, side by side: swipe, use the arrow keys, or tap a thumbnail. */
+@Component({
+  selector: 'app-photo-gallery',
+  imports: [DishPhoto],
+  host: { class: 'stack' },
+  template: `
+    <div
+      #strip
+      class="strip"
+      role="group"
+      aria-label="Photos"
+      tabindex="0"
+      (scroll)="follow(strip)"
+    >
+      @for (url of slides(); track url) {
+        <app-dish-photo
+          [url]="url"
+          [name]="name()"
+          [alt]="name() + ', photo ' + ($index + 1)"
+          [isPriority]="$first"
+        />
+      }
+    </div>
+    @if (urls().length > 1) {
+      <div class="wrap">
+        @for (url of urls(); track url) {
+          <button
+            type="button"
+            class="pressable"
+            [attr.aria-label]="'Show photo ' + ($index + 1)"
+            [attr.aria-current]="$index === current()"
+            (click)="strip.scrollTo({ left: $index * strip.clientWidth })"
+          >
+            <app-dish-photo sizes="64px" [url]="url" [name]="name()" />
+          </button>
+        }
+      </div>
+    }
+  `,
+  styles: `
+    .strip {
+      display: grid;
+      grid-auto-columns: 100%;
+      grid-auto-flow: column;
+      overflow-x: auto;
+      border-radius: var(--radius);
+      scroll-snap-type: x mandatory;
+      scrollbar-width: none;
+
+      > * {
+        scroll-snap-align: start;
+      }
+    }
+    button {
+      padding: 2px;
+      border: 2px solid transparent;
+      border-radius: var(--radius-small);
+
+      &[aria-current='true'] {
+        border-color: var(--terracotta);
+      }
+      app-dish-photo {
+        width: 42px;
+        height: 42px;
+        border-radius: 8px;
+      }
+    }
+  `,
+})
+export class PhotoGallery {
+  readonly urls = input.required<string[]>();
+  readonly name = input.required<string>();
+
+  protected readonly slides = computed(() => (this.urls().length ? this.urls() : [null]));
+  protected readonly current = signal(0);
+
+  protected follow({ scrollLeft, clientWidth }: HTMLElement): void {
+    this.current.set(Math.round(scrollLeft / clientWidth));
+  }
+}

@@ -1,0 +1,50 @@
+import { Component, inject, input, signal } from '@angular/core';
+import { form, FormField, validateStandardSchema } from '@angular/forms/signals';
+import { type ProblemInput, problemInput, type Reservation } from '#domain/api/reservations';
+import { TEXT_LIMITS } from '#domain/limits';
+import { submitForm } from '../../common/submit-form';
+import { SheetFrame } from '../../components/sheet-frame';
+import { TextField } from '../../components/text-field';
+import { Api } from '../../services/api';
+import { Sheets } from '../../services/sheets';
+
+const KIND_NAMES: Record<ProblemInput['kind'], string> = {
+  nobody_there: 'Nobody was there',
+  wrong_food: 'Wrong food',
+  illness: 'It made me ill',
+};
+
+/** Nothing is chosen at first, which the schema refuses. */
+const NO_KIND = '' as ProblemInput['kind'];
+
+@Component({
+  selector: 'app-problem',
+  imports: [FormField, SheetFrame, TextField],
+  templateUrl: './problem.sheet.html',
+})
+export class ProblemSheet {
+  readonly #api = inject(Api);
+  readonly #sheets = inject(Sheets);
+
+  readonly reservation = input.required<Reservation>();
+
+  protected readonly kinds = Object.entries(KIND_NAMES);
+  protected readonly maxLength = TEXT_LIMITS.reportReason.max;
+  protected readonly failure = signal<string | undefined>(undefined);
+  protected readonly problem = form(signal({ kind: NO_KIND, details: '' }), (path) =>
+    validateStandardSchema(path, problemInput),
+  );
+
+  constructor() {
+    this.#sheets.askBeforeDismissing(() => this.problem.details().value().trim() !== '');
+  }
+
+  protected async send(): Promise<void> {
+    const failure = await submitForm(this.problem, async (body) => {
+      const params = { id: this.reservation().id };
+      await this.#api.call('POST /reservations/:id/problem', { params, body });
+      await this.#sheets.close();
+    });
+    this.failure.set(failure);
+  }
+}

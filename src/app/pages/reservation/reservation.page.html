@@ -1,0 +1,76 @@
+<app-page-header heading="Reservation" backTo="/tabs/reservations" />
+<ion-content>
+  <app-pull-to-refresh [queries]="[fetched, upcoming]" />
+  <div class="page">
+    @if (reservation(); as held) {
+      @let status = words.statusWording(held, 'diner');
+      <a class="dinner pressable" [routerLink]="links.dinner(held.listingId)">
+        <app-dinner-row [dinner]="held.dinner">
+          <span class="tag" [class]="status.tone">{{ status.label }}</span>
+        </app-dinner-row>
+      </a>
+      <app-reservation-status [reservation]="held" />
+      @if (held.pickupCode) {
+        <app-pickup-ticket [reservation]="held" />
+      } @else if (held.status === 'pending_payment') {
+        <button type="button" class="button" [disabled]="!isOnline()" (click)="finishPaying(held)">
+          Continue to payment
+        </button>
+      }
+      @if (note.value(); as written) {
+        <app-note-card [note]="written" />
+      }
+      @if (words.noteAction(held, now()); as action) {
+        <a
+          class="button"
+          [class.outline]="held.noteWrittenAt"
+          [routerLink]="['/reservations', held.id, 'note']"
+        >
+          {{ action }}
+        </a>
+      }
+
+      <div class="card divided">
+        <app-cook-row [cook]="held.dinner.cook" />
+        <app-allergen-chips
+          [allergens]="held.dinner.allergens"
+          [avoided]="user()?.avoidAllergens"
+        />
+        <p class="row">
+          <span class="grow">{{ words.countOf(held.portions, 'portion') }}</span>
+          <b>{{ held.amountMinor | money: held.currency }}</b>
+        </p>
+      </div>
+
+      <div class="stack">
+        @if (held.status === 'confirmed') {
+          <app-cancellation-terms
+            [dinner]="held.dinner"
+            [allergensAdded]="held.allergensAdded"
+            [now]="now()"
+          />
+          <button
+            type="button"
+            class="button outline"
+            [disabled]="!isOnline()"
+            (click)="cancel(held)"
+          >
+            Cancel reservation
+          </button>
+        }
+        @if (canReportProblem()) {
+          <button
+            type="button"
+            class="button plain"
+            [disabled]="!isOnline()"
+            (click)="reportProblem(held)"
+          >
+            Report a problem
+          </button>
+        }
+      </div>
+    } @else {
+      <app-query-state [query]="fetched" />
+    }
+  </div>
+</ion-content>

@@ -1,0 +1,41 @@
+@let held = reservation();
+<a class="summary pressable" [routerLink]="['/reservations', held.id]">
+  <app-dinner-row [dinner]="held.dinner">
+    <p class="small muted">
+      {{ words.firstName(held.dinner.cook.displayName) }} ·
+      {{ words.countOf(held.portions, 'portion') }} · {{ held.amountMinor | money: held.currency }}
+    </p>
+    <span class="tag" [class]="status().tone">{{ status().label }}</span>
+    @if (status().reason; as reason) {
+      <p class="small muted">{{ reason }}</p>
+    }
+  </app-dinner-row>
+  @if (held.allergensAdded.length) {
+    <p class="callout danger">
+      The cook has added {{ words.listAllergens(held.allergensAdded) }} to the allergens.
+    </p>
+  }
+  @if (held.pickupCode) {
+    <div class="stub wrap">
+      <p class="small">
+        <b
+          >Pickup at
+          {{ held.pickupSlot ?? held.dinner.pickupStart | when: 'time' : held.dinner.timeZone }}</b
+        >
+        <br />
+        <span class="muted">{{ held.address?.line }}</span>
+      </p>
+      <span class="visually-hidden">Pickup code</span>
+      <span class="code display">{{ held.pickupCode }}</span>
+    </div>
+  }
+</a>
+@if (noteAction(); as action) {
+  <a
+    class="button compact"
+    [class]="held.noteWrittenAt ? 'outline' : 'soft'"
+    [routerLink]="['/reservations', held.id, 'note']"
+  >
+    {{ action }}
+  </a>
+}

@@ -1,0 +1,44 @@
+<app-allergen-chips [allergens]="dinner().allergens" [avoided]="avoided()" />
+@if (warnings().length) {
+  @let isMissing = hasTriedToPay() && !isAcknowledged();
+  <div>
+    <label class="callout danger">
+      <input
+        #consent
+        type="checkbox"
+        aria-describedby="consent-error"
+        [attr.aria-invalid]="isMissing"
+        [checked]="isAcknowledged()"
+        (change)="acknowledged.set(consent.checked ? warnings() : [])"
+      />
+      I understand that this dish contains {{ listAllergens(warnings()) }}.
+    </label>
+    <p id="consent-error" class="error" aria-live="polite">
+      {{ isMissing ? 'Tick this to continue, or close and choose another dinner.' : '' }}
+    </p>
+  </div>
+}
+<div class="wrap">
+  <p>
+    <b>Portions</b><br />
+    <span class="small muted">
+      {{ dinner().pricePerPortionMinor | money: dinner().currency }} each
+    </span>
+  </p>
+  <app-stepper
+    [value]="checkout.portions()"
+    [max]="maxPortions()"
+    [disabled]="checkout.isPaying()"
+    (valueChange)="checkout.choosePortions($event)"
+  />
+</div>
+<div class="stack">
+  <app-slot-picker
+    [slots]="slots()"
+    [timeZone]="dinner().timeZone"
+    [disabled]="checkout.isPaying()"
+    [(value)]="slot"
+  />
+  <app-cancellation-terms [dinner]="dinner()" [now]="now()" />
+</div>
+<app-card-field />

@@ -1,0 +1,99 @@
+import {
+  Component,
+  computed,
+  type ElementRef,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { type Allergen, allergensToWarnOf, newAllergens } from '#domain/allergens';
+import type { DinnerSummary } from '#domain/api/listings';
+import { RESERVATION_PORTIONS } from '#domain/limits';
+import { type PickupSlot, pickupSlots } from '#domain/pickup-slots';
+import { listAllergens } from '../../common/allergen-names';
+import { MoneyPipe } from '../../common/money.pipe';
+import { AllergenChips } from '../../components/allergen-chips';
+import { CancellationTerms } from '../../components/cancellation-terms';
+import { Stepper } from '../../components/stepper';
+import { Session } from '../../services/session';
+import { CardField } from './card-field';
+import { Checkout } from './checkout';
+import { SlotPicker } from './slot-picker';
+
+/** All that a diner chooses, and must have seen, before paying. */
+@Component({
+  selector: 'app-order-form',
+  imports: [AllergenChips, CancellationTerms, CardField, MoneyPipe, SlotPicker, Stepper],
+  templateUrl: './order-form.html',
+  styles: `
+    :host {
+      display: contents;
+    }
+    .wrap > p {
+      flex: 1 1 7rem;
+    }
+    label.callout {
+      align-items: center;
+      font-weight: 600;
+    }
+    input {
+      flex: none;
+      width: 24px;
+      height: 24px;
+      margin: 0;
+      accent-color: var(--danger);
+    }
+  `,
+})
+export class OrderForm {
+  readonly #user = inject(Session).user;
+
+  readonly dinner = input.required<DinnerSummary>();
+  readonly now = input.required<Date>();
+
+  protected readonly checkout = inject(Checkout);
+  protected readonly card = viewChild(CardField);
+  protected readonly consent = viewChild<ElementRef<HTMLInputElement>>('consent');
+  protected readonly listAllergens = listAllergens;
+
+  protected readonly avoided = computed(() => this.#user()?.avoidAllergens ?? []);
+  protected readonly warnings = computed(() =>
+    allergensToWarnOf(this.dinner().allergens, this.avoided()),
+  );
+  /** Kept by name, so that an allergen added meanwhile needs acknowledging afresh. */
+  protected readonly acknowledged = signal<Allergen[]>([]);
+  protected readonly isAcknowledged = computed(
+    () => newAllergens(this.warnings(), this.acknowledged()).length === 0,
+  );
+  protected readonly hasTriedToPay = signal(false);
+
+  protected readonly maxPortions = computed(() => {
+    const held = this.checkout.isHeld() ? (this.checkout.reservation()?.portions ?? 0) : 0;
+    return Math.min(RESERVATION_PORTIONS.max, held + this.dinner().portionsLeft);
+  });
+  protected readonly slots = computed(() => {
+    const { pickupStart, pickupEnd } = this.dinner();
+    const window = { pickupStart: new Date(pickupStart), pickupEnd: new Date(pickupEnd) };
+    return pickupSlots(window, this.now());
+  });
+  protected readonly slot = linkedSignal<PickupSlot[], Date | undefined>({
+    source: this.slots,
+    computation: (slots, chosen) =>
+      (slots.find(({ start }) => start.getTime() === chosen?.value?.getTime()) ?? slots[0])?.start,
+  });
+
+  readonly isReady = computed(() => Boolean(this.card()?.form() && this.slot()));
+
+  async submit(): Promise<void> {
+    const card = this.card()?.form();
+    this.hasTriedToPay.set(true);
+    if (!this.isAcknowledged()) return this.consent()?.nativeElement.focus();
+    if (!card) return;
+    await this.checkout.pay(card, {
+      pickupSlot: this.slot()?.toISOString(),
+      acknowledgedAllergens: this.acknowledged(),
+    });
+  }
+}

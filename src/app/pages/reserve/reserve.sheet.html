@@ -1,0 +1,60 @@
+@let paid = checkout.isPaid() ? checkout.reservation() : undefined;
+@let refusal = checkout.refusal();
+<app-sheet-frame [heading]="paid ? 'Reserved' : 'Reserve'">
+  <app-dinner-row [dinner]="shown()">
+    <p class="small muted">{{ shown().cook.displayName }} · {{ shown().areaLabel }}</p>
+  </app-dinner-row>
+  @if (paid) {
+    <p #outcome class="callout herb" tabindex="-1">
+      Paid {{ paid.amountMinor | money: paid.currency }}. Your dinner is confirmed.
+    </p>
+    @if (paid.pickupCode) {
+      <app-pickup-ticket [reservation]="paid" />
+    }
+    <app-allergen-chips [allergens]="shown().allergens" [avoided]="user()?.avoidAllergens" />
+    <app-cancellation-terms
+      [dinner]="shown()"
+      [allergensAdded]="paid.allergensAdded"
+      [now]="now()"
+    />
+  } @else if (refusal) {
+    <app-empty-state #outcome tabindex="-1" [icon]="refusalIcon" [heading]="refusal.heading">
+      <p>{{ refusal.advice }}</p>
+    </app-empty-state>
+  } @else {
+    <app-order-form [dinner]="shown()" [now]="now()" />
+  }
+
+  <div actions class="action-bar">
+    @if (paid) {
+      <div class="wrap">
+        <button type="button" class="button outline" (click)="openReservation(paid.id)">
+          View reservation
+        </button>
+        <button type="button" class="button" (click)="sheets.close()">Done</button>
+      </div>
+    } @else if (refusal?.isFinal) {
+      <button type="button" class="button" (click)="sheets.close()">Keep looking</button>
+    } @else if (refusal) {
+      <button type="button" class="button" (click)="checkout.begin(dinner().id, portions())">
+        Try again
+      </button>
+    } @else {
+      @if (checkout.problem(); as problem) {
+        <p class="callout danger" role="alert">{{ problem }}</p>
+      }
+      <p class="hold small muted" role="timer">
+        {{ isOnline() ? hold() : 'You’re offline. Reconnect to pay.' }}
+      </p>
+      <button
+        type="button"
+        class="button"
+        [disabled]="!order()?.isReady() || !checkout.reservation() || !isOnline()"
+        [attr.aria-disabled]="checkout.isPaying()"
+        (click)="pay()"
+      >
+        {{ checkout.isPaying() ? 'Paying…' : 'Pay ' + (total() | money: shown().currency) }}
+      </button>
+    }
+  </div>
+</app-sheet-frame>

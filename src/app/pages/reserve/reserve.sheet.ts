@@ -1,0 +1,130 @@
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  type OnDestroy,
+  type OnInit,
+  viewChild,
+} from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { Router } from '@angular/router';
+import { restaurantOutline } from 'ionicons/icons';
+import { interval, map } from 'rxjs';
+import type { DinnerSummary } from '#domain/api/listings';
+import { links } from '#domain/links';
+import { SECOND } from '#domain/time';
+import { MoneyPipe } from '../../common/money.pipe';
+import { AllergenChips } from '../../components/allergen-chips';
+import { CancellationTerms } from '../../components/cancellation-terms';
+import { DinnerRow } from '../../components/dinner-row';
+import { EmptyState } from '../../components/empty-state';
+import { PickupTicket } from '../../components/pickup-ticket';
+import { SheetFrame } from '../../components/sheet-frame';
+import { HAPTICS } from '../../interfaces/haptics';
+import { Connection } from '../../services/connection';
+import { Dialogs } from '../../services/dialogs';
+import { ServerConfig } from '../../services/server-config';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import { Checkout } from './checkout';
+import { holdWording } from './checkout-wording';
+import { OrderForm } from './order-form';
+
+/** Holds a portion as it opens, and lets go of it if it closes unpaid. */
+@Component({
+  selector: 'app-reserve',
+  imports: [
+    AllergenChips,
+    CancellationTerms,
+    DinnerRow,
+    EmptyState,
+    MoneyPipe,
+    OrderForm,
+    PickupTicket,
+    SheetFrame,
+  ],
+  providers: [Checkout],
+  templateUrl: './reserve.sheet.html',
+  styles: `
+    .hold {
+      font-variant-numeric: tabular-nums;
+      text-align: center;
+    }
+    .wrap > .button {
+      flex: 1 1 auto;
+    }
+  `,
+})
+export class ReserveSheet implements OnInit, OnDestroy {
+  readonly #config = inject(ServerConfig);
+  readonly #dialogs = inject(Dialogs);
+  readonly #router = inject(Router);
+  readonly #element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  readonly dinner = input.required<DinnerSummary>();
+  readonly portions = input(1);
+
+  protected readonly checkout = inject(Checkout);
+  protected readonly sheets = inject(Sheets);
+  protected readonly user = inject(Session).user;
+  protected readonly isOnline = inject(Connection).isOnline;
+  protected readonly order = viewChild(OrderForm);
+  protected readonly outcome = viewChild<unknown, ElementRef<HTMLElement>>('outcome', {
+    read: ElementRef,
+  });
+  protected readonly refusalIcon = restaurantOutline;
+
+  protected readonly now = toSignal(interval(SECOND).pipe(map(() => this.#config.exactNow())), {
+    initialValue: this.#config.exactNow(),
+  });
+  /** The card that was swiped may be old; the hold has the allergens and portions of now. */
+  protected readonly shown = computed(() => this.checkout.reservation()?.dinner ?? this.dinner());
+  protected readonly hold = computed(() => holdWording(this.checkout.reservation(), this.now()));
+  protected readonly total = computed(
+    () => this.checkout.portions() * this.shown().pricePerPortionMinor,
+  );
+
+  constructor() {
+    const haptics = inject(HAPTICS);
+    effect(() => {
+      if (this.checkout.isPaid()) haptics.success();
+    });
+    // The control that had the focus has gone with the form.
+    afterRenderEffect(() => this.outcome()?.nativeElement.focus());
+  }
+
+  ngOnInit(): void {
+    void this.checkout.begin(this.dinner().id, this.portions());
+  }
+
+  ngOnDestroy(): void {
+    void this.checkout.leave().then((wasPaid) => {
+      if (wasPaid) void this.#dialogs.toast('Your payment went through. See Reservations.');
+    });
+  }
+
+  protected pay(): void {
+    const modal = this.#element.closest('ion-modal');
+    if (modal) modal.canDismiss = () => this.#mayLeave();
+    void this.order()?.submit();
+  }
+
+  protected async openReservation(id: string): Promise<void> {
+    await this.sheets.close();
+    await this.#router.navigateByUrl(links.reservation(id));
+  }
+
+  async #mayLeave(): Promise<boolean> {
+    if (!this.checkout.isPaying()) return true;
+    return this.#dialogs.confirm({
+      title: 'Leave while paying?',
+      message: 'If the payment has gone through, your dinner will be under Reservations.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    });
+  }
+}

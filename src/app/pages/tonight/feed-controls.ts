@@ -1,0 +1,37 @@
+import { Component, computed, inject, model } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { add, listOutline, locationOutline, mapOutline } from 'ionicons/icons';
+import { Segments } from '../../components/segments';
+import { Connection } from '../../services/connection';
+import { Session } from '../../services/session';
+import { Feed } from './feed';
+import { SearchArea } from './search-area';
+
+@Component({
+  selector: 'app-feed-controls',
+  imports: [IonIcon, RouterLink, Segments],
+  templateUrl: './feed-controls.html',
+  styleUrl: './feed-controls.scss',
+})
+export class FeedControls {
+  readonly #user = inject(Session).user;
+
+  readonly showsMap = model.required<boolean>();
+
+  protected readonly feed = inject(Feed);
+  protected readonly area = inject(SearchArea);
+  protected readonly isOnline = inject(Connection).isOnline;
+  protected readonly areaLabel = computed(() => this.#user()?.areaLabel);
+  protected readonly icons = { add, listOutline, locationOutline, mapOutline };
+  protected readonly audiences = [
+    { value: false, label: 'Everyone nearby' },
+    { value: true, label: 'Friends only' },
+  ];
+
+  protected async chooseRadius(select: HTMLSelectElement): Promise<void> {
+    if (!(await this.area.setRadius(Number(select.value)))) {
+      select.value = String(this.area.radiusKm());
+    }
+  }
+}

@@ -1,0 +1,75 @@
+import { Component, computed, inject, linkedSignal, output } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { close } from 'ionicons/icons';
+import type { DinnerSummary } from '#domain/api/listings';
+import { PAGE_SIZE } from '#domain/limits';
+import { countOf } from '#domain/text';
+import { distanceWording, whyUnavailable } from '../../common/dinner-wording';
+import { MoneyPipe } from '../../common/money.pipe';
+import { DinnerMap } from '../../components/dinner-map';
+import { DinnerRow } from '../../components/dinner-row';
+import { QueryState } from '../../components/query-state';
+import { Connection } from '../../services/connection';
+import { onPortionsChange } from '../../services/live-portions';
+import { query } from '../../services/query';
+import { ServerConfig } from '../../services/server-config';
+import { Feed } from './feed';
+import { NoDinners } from './no-dinners';
+import { SearchArea } from './search-area';
+
+/** Every dinner within the radius as a pin, and over the map the dinners of the pin last tapped. */
+@Component({
+  selector: 'app-feed-map',
+  imports: [DinnerMap, DinnerRow, IonIcon, MoneyPipe, NoDinners, QueryState, RouterLink],
+  templateUrl: './feed-map.html',
+  styleUrl: './feed-map.scss',
+})
+export class FeedMap {
+  readonly #feed = inject(Feed);
+
+  readonly reserve = output<DinnerSummary>();
+  readonly failed = output();
+
+  protected readonly now = inject(ServerConfig).now;
+  protected readonly isOnline = inject(Connection).isOnline;
+  protected readonly radiusKm = inject(SearchArea).radiusKm;
+  protected readonly closeIcon = close;
+  protected readonly wording = { distanceWording, whyUnavailable };
+
+  protected readonly centre = computed(
+    () => {
+      const { lat = 0, lng = 0 } = this.#feed.filter();
+      return { lat, lng };
+    },
+    { equal: (one, other) => one.lat === other.lat && one.lng === other.lng },
+  );
+  protected readonly pins = query('GET /listings/pins', {
+    input: () => ({ query: this.#feed.filter() }),
+    refreshOn: ['follows'],
+  });
+  protected readonly pickedIds = linkedSignal({
+    source: this.#feed.filter,
+    computation: (): string[] => [],
+  });
+  protected readonly picked = query('GET /listings/cards', {
+    input: () => {
+      const ids = this.pickedIds().slice(0, PAGE_SIZE.max).join();
+      return ids ? { query: { ids } } : undefined;
+    },
+    save: 'nothing',
+  });
+  protected readonly pickedHeading = computed(() => {
+    const count = this.pickedIds().length;
+    if (count > PAGE_SIZE.max) return `${PAGE_SIZE.max} of ${count} dinners: zoom in for the rest`;
+    return `${countOf(count, 'dinner')} here`;
+  });
+
+  constructor() {
+    onPortionsChange((patch) =>
+      this.picked.update((page) => ({ ...page, items: page.items.map(patch) })),
+    );
+    this.#feed.news.pipe(takeUntilDestroyed()).subscribe(() => void this.pins.refresh());
+  }
+}

@@ -1,0 +1,49 @@
+import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { restaurantOutline } from 'ionicons/icons';
+import { EmptyState } from '../../components/empty-state';
+import { Api } from '../../services/api';
+import { Dialogs } from '../../services/dialogs';
+import { ServerConfig } from '../../services/server-config';
+import { Feed } from './feed';
+import { SearchArea } from './search-area';
+
+@Component({
+  selector: 'app-no-dinners',
+  imports: [EmptyState, RouterLink],
+  template: `
+    <app-empty-state
+      heading="No dinners nearby tonight, widen your radius or follow foodies"
+      [icon]="icon"
+    >
+      @if (feed.friendsOnly()) {
+        <button type="button" class="button" (click)="feed.friendsOnly.set(false)">
+          Show all cooks
+        </button>
+      } @else if (area.widerRadiusKm(); as km) {
+        <button type="button" class="button" (click)="area.setRadius(km)">
+          Widen to {{ km }} km
+        </button>
+      }
+      <a class="button soft" routerLink="/tabs/foodies">Find foodies</a>
+      @if (config()?.mode === 'demo') {
+        <button type="button" class="button plain" (click)="addSamples()">
+          Add sample dinners here
+        </button>
+      }
+    </app-empty-state>
+  `,
+})
+export class NoDinners {
+  readonly #api = inject(Api);
+  readonly #dialogs = inject(Dialogs);
+
+  protected readonly feed = inject(Feed);
+  protected readonly area = inject(SearchArea);
+  protected readonly config = inject(ServerConfig).value;
+  protected readonly icon = restaurantOutline;
+
+  protected async addSamples(): Promise<void> {
+    await this.#dialogs.attempt(() => this.#api.call('POST /demo/samples'));
+  }
+}

@@ -1,0 +1,32 @@
+<app-page-header heading="Tonight"><app-header-links /></app-page-header>
+<ion-content>
+  @if (!showsMap()) {
+    <app-pull-to-refresh [queries]="[list]" />
+  }
+  <div class="page roomy" [class.with-map]="showsMap()">
+    <app-feed-controls [(showsMap)]="showsMap" />
+    @if (showsMap()) {
+      @defer (on immediate) {
+        <app-feed-map (reserve)="reserve($event)" (failed)="leaveMap()" />
+      } @error {
+        <p class="callout saffron" role="alert">The map didn’t load. Use the list for now.</p>
+      }
+    } @else {
+      <app-query-state skeleton="cards" [query]="list">
+        <div class="cards">
+          @for (dinner of list.items(); track dinner.id) {
+            <app-dinner-card
+              [dinner]="dinner"
+              [avoided]="user()?.avoidAllergens"
+              [unavailable]="whyUnavailable(dinner, now())"
+              [isOffline]="!isOnline()"
+              [isPriority]="$first"
+              (reserve)="reserve(dinner)"
+            />
+          }
+        </div>
+        <app-no-dinners empty />
+      </app-query-state>
+    }
+  </div>
+</ion-content>
