@@ -10,7 +10,7 @@ export class AirwallexPayouts {
   readonly #user = inject(Session).user;
 
   /** The server sees only the challenge (PKCE), so its code opens the form on this device alone. */
-  async createBankForm(env: 'demo' | 'prod'): Promise<Payouts.BeneficiaryFormElement | undefined> {
+  async createBankForm(env: 'demo' | 'prod'): Promise<Payouts.BeneficiaryFormElement> {
     const codeVerifier = toBase64Url(crypto.getRandomValues(new Uint8Array(32)));
     const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(codeVerifier));
     const { authCode, clientId } = await this.#api.call('POST /earnings/account/authorization', {
@@ -25,13 +25,12 @@ export class AirwallexPayouts {
     });
     const address = this.#user()?.address;
     const bank = { bank_country_code: address?.country, account_currency: address?.currency };
-    const form = await createElement('beneficiaryForm', {
+    return createElement('beneficiaryForm', {
       defaultValues: {
         beneficiary: { entity_type: 'PERSONAL', bank_details: bank },
         transfer_methods: ['LOCAL'],
       },
     });
-    return form ?? undefined;
   }
 }
 

@@ -39,12 +39,12 @@ export class CameraRecovery {
     if (screen !== this.#router.url) return undefined;
     this.#interruptedScreen = undefined;
     // The plugin keeps the event until someone listens.
-    const webPath = await new Promise<unknown>((resolve) => {
+    const webPath = await new Promise<string | undefined>((resolve) => {
       void App.addListener('appRestoredResult', ({ pluginId, data }) => {
-        if (pluginId === 'Camera') resolve(data?.['webPath']);
+        if (pluginId === 'Camera') resolve((data as { webPath?: string } | undefined)?.webPath);
       });
     });
-    return typeof webPath === 'string' ? readPhoto(webPath) : undefined;
+    return webPath ? readPhoto(webPath) : undefined;
   }
 
   async #takeScreen(): Promise<string | undefined> {

@@ -63,8 +63,12 @@ export class AirwallexBankForm implements BankForm {
     this.#element?.destroy();
     const element = await this.#airwallex.createBankForm(this.env()).catch(() => undefined);
     this.#element = element;
-    if (this.#lifetime.destroyed) return element?.destroy();
-    if (!element) return this.state.set('failed');
+    if (!element) this.state.set('failed');
+    else if (this.#lifetime.destroyed) element.destroy();
+    else this.#mount(element);
+  }
+
+  #mount(element: Payouts.BeneficiaryFormElement): void {
     element.on('ready', () => this.state.set('ready'));
     element.on('error', () => this.state.set('failed'));
     element.on('change', () => (this.#hasInput = true));
