@@ -27,7 +27,7 @@
   </button>
 </form>
 
-<div class="stack" aria-live="polite">
+<div #results class="stack" aria-live="polite">
   @if (matches().length > 0) {
     <fieldset>
       <legend class="label">Which one do you mean?</legend>

@@ -1,4 +1,14 @@
-import { Component, inject, input, linkedSignal, model, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  type ElementRef,
+  inject,
+  input,
+  linkedSignal,
+  model,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { form, validateStandardSchema } from '@angular/forms/signals';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { checkmarkCircle, locateOutline } from 'ionicons/icons';
@@ -39,6 +49,15 @@ export class PlaceFinder {
   protected readonly locationProblem = signal<string | undefined>(undefined);
   protected readonly openSettings = signal<Places['openSettings']>(undefined);
   protected readonly searchFailure = signal<string | undefined>(undefined);
+  protected readonly results = viewChild.required<ElementRef<HTMLElement>>('results');
+
+  constructor() {
+    // The keyboard, or large text, would hide what was found.
+    afterRenderEffect(() => {
+      if (this.matches().length > 0 || this.place())
+        this.results().nativeElement.scrollIntoView({ block: 'nearest' });
+    });
+  }
 
   protected async locate(): Promise<void> {
     this.#forgetResults();

@@ -12,6 +12,10 @@ header {
   --gap: 6px;
 }
 
+h1 {
+  font-size: min(1.75rem, 13vw);
+}
+
 .progress p::before {
   content: '';
   display: block;

@@ -8,7 +8,7 @@
   <div class="callout saffron demo">
     <p>
       The demo sends no e-mail.
-      <strong class="display">{{ code }}</strong>
+      <strong>{{ code }}</strong>
     </p>
     <button
       type="button"

@@ -25,14 +25,14 @@ import type { SentCode } from './email-form';
       text-align: center;
     }
     .demo {
-      flex-wrap: wrap;
+      flex-direction: column;
       align-items: center;
-      justify-content: space-between;
+      text-align: center;
     }
     .demo strong {
       display: block;
       font-size: 1.5rem;
-      letter-spacing: 0.08em;
+      letter-spacing: 0.12em;
     }
     .ways-out {
       justify-content: center;

@@ -94,7 +94,7 @@ h1 {
 
     img {
       object-fit: contain;
-      scale: 1.45;
+      scale: 1.55;
     }
   }
 
