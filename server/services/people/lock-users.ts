@@ -1,3 +1,4 @@
+import { AppError } from '../../common/errors.ts';
 import type { Trx } from '../../db/schema.ts';
 
 /**
@@ -12,4 +13,16 @@ export async function lockUsers(trx: Trx, ...userIds: string[]): Promise<void> {
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+}
+
+/** Locks the caller, and refuses a write that their deletion or suspension has overtaken. */
+export async function lockCaller(trx: Trx, userId: string): Promise<void> {
+  const { deletedAt, suspendedAt } = await trx
+    .selectFrom('users')
+    .select(['deletedAt', 'suspendedAt'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (deletedAt) throw new AppError('unauthenticated');
+  if (suspendedAt) throw new AppError('suspended');
 }

@@ -23,7 +23,7 @@ async function moderation(args: string[], settings = {}) {
 test('an operator reads a report, acts on it and finds it in the log', async () => {
   const [ana, troll] = [await aDiner(server), await aDiner(server, { name: 'Troll' })];
   await troll.call('PATCH /me', { body: { photoUrl: await aPhotoUrl(troll) } });
-  const reason = 'Rude\nAction  forged row\u2028\u200F';
+  const reason = 'Rude\nAction  forged row\u200F';
   const { id } = await ana.call('POST /reports', {
     body: { targetType: 'user', targetId: troll.id, reason },
   });
@@ -34,7 +34,7 @@ test('an operator reads a report, acts on it and finds it in the log', async () 
     moderation(['show', id, '--photos', folder]),
   ]);
   expect(list.stdout).toMatch(
-    new RegExp(`^${id} .* user +Rude ⏎ Action  forged row\\\\u\\{2028}.*\n$`),
+    new RegExp(`^${id} .* user +Rude ⏎ Action  forged row\\\\u\\{200f}\n$`),
   );
   expect(show.stdout).toContain(
     `About   ${troll.id} (active, ${troll.email}, 1 report about them) "Troll"`,

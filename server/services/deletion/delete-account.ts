@@ -1,0 +1,97 @@
+import { sql } from 'kysely';
+import type { Context } from '../../common/context.ts';
+import { AppError } from '../../common/errors.ts';
+import { endSessions } from '../../common/sessions.ts';
+import type { Trx } from '../../db/schema.ts';
+import { cancelAllOf } from '../cancellations/cancel-all-of.ts';
+import { eraseChats } from '../chat/erase-chats.ts';
+import { closeEarnings } from '../earnings/close-account.ts';
+import { eraseIdentities } from '../identities/erase-identities.ts';
+import { forgetDeleted } from '../inbox/forget-deleted.ts';
+import { lockCaller } from '../people/lock-users.ts';
+import { erasePhotosOf } from '../photos/erase-photos.ts';
+import { checkDeletion } from './check-deletion.ts';
+import { eraseCooking } from './erase-cooking.ts';
+import { eraseNotes } from './erase-notes.ts';
+
+/** All or nothing. The user's row stays, emptied, because the financial records point to it. */
+export function deleteAccount(
+  ctx: Context,
+  userId: string,
+  { giveUpEarnings }: { giveUpEarnings: boolean },
+): Promise<void> {
+  return ctx.db.transaction().execute(async (trx) => {
+    await lockCaller(trx, userId);
+    await requireDeletable(ctx, trx, userId, giveUpEarnings);
+    await cancelAllOf(ctx, trx, userId);
+    await closeEarnings(ctx, trx, userId);
+    await eraseCooking(trx, userId);
+    await eraseNotes(ctx, trx, userId);
+    await eraseChats(ctx, trx, userId);
+    await eraseTies(trx, userId);
+    await erasePhotosOf(ctx, trx, userId);
+    await eraseIdentities(ctx, trx, userId);
+    await endSessions(trx, userId);
+    await eraseProfile(ctx, trx, userId);
+    await forgetDeleted(trx, [userId]);
+  });
+}
+
+async function requireDeletable(
+  ctx: Context,
+  trx: Trx,
+  userId: string,
+  giveUpEarnings: boolean,
+): Promise<void> {
+  // Waits for a payment that is just confirming a hold, which then counts as a reservation.
+  await sql`select from listings where id in (
+    select listing_id from reservations where diner_id = ${userId} and status = 'pending_payment')
+    for no key update`.execute(trx);
+  const { blockers, unpaid } = await checkDeletion(trx, userId, ctx.clock.now());
+  const [first] = blockers;
+  if (first) throw new AppError('deletion_blocked', `${first.what}. ${first.howToClear}`);
+  if (unpaid.length > 0 && !giveUpEarnings) {
+    throw new AppError(
+      'deletion_blocked',
+      'You have earnings that are not paid out yet. Wait for the payout, or give them up.',
+    );
+  }
+}
+
+async function eraseTies(trx: Trx, id: string): Promise<void> {
+  await trx
+    .deleteFrom('follows')
+    .where(({ or }) => or({ followerId: id, followeeId: id }))
+    .execute();
+  await trx
+    .deleteFrom('blocks')
+    .where(({ or }) => or({ blockerId: id, blockedId: id }))
+    .execute();
+  await trx
+    .deleteFrom('notices')
+    .where(({ or }) => or({ userId: id, actorId: id }))
+    .execute();
+}
+
+async function eraseProfile(ctx: Context, trx: Trx, userId: string): Promise<void> {
+  await trx.deleteFrom('addresses').where('userId', '=', userId).execute();
+  await trx
+    .updateTable('users')
+    .set({
+      deletedAt: ctx.clock.now(),
+      displayName: 'Former neighbour',
+      email: null,
+      searchName: null,
+      photoUrl: null,
+      bio: null,
+      areaLat: null,
+      areaLng: null,
+      areaLabel: null,
+      areaPos: null,
+      cookDeclaredAt: null,
+      avoidAllergens: [],
+      mutedNotices: [],
+    })
+    .where('id', '=', userId)
+    .execute();
+}
