@@ -17,7 +17,7 @@ export interface Intent {
 }
 
 export interface ProviderRefund {
-  /** Null if the provider refused to make one. */
+  /** Null if the provider refused (`failed`), or knows the request but shows no refund yet. */
   id: string | null;
   status: RefundStatus;
 }

@@ -27,7 +27,7 @@ export class AirwallexError extends Error {
 
 const errorBody = z.object({ code: z.string(), source: z.string().optional().catch(undefined) });
 
-export function isRefusal(error: unknown, ...codes: string[]): error is AirwallexError {
+export function isRefusal(error: unknown, ...codes: string[]): boolean {
   return error instanceof AirwallexError && codes.includes(error.code);
 }
 

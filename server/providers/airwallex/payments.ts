@@ -63,8 +63,12 @@ export function createAirwallexPayments(client: AirwallexClient, webhookSecret: 
       } catch (error) {
         if (!isRefusal(error, 'duplicate_request', ...CANNOT_REFUND)) throw error;
         const made = await client.call(`/pa/refunds?payment_intent_id=${intentId}`, listOf(refund));
-        const ours = made.find((earlier) => earlier.requestId === requestId);
-        return ours ?? { id: null, status: 'failed' };
+        // The operator may also have made this very refund in Airwallex's console.
+        const ours =
+          made.find((earlier) => earlier.requestId === requestId) ??
+          made.find((other) => other.status !== 'failed' && other.amountMinor === amountMinor);
+        const isRepeat = isRefusal(error, 'duplicate_request');
+        return ours ?? { id: null, status: isRepeat ? 'pending' : 'failed' };
       }
     },
     getRefund: (id) => client.call(`/pa/refunds/${id}`, refund),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { decimalsOf, toMajor } from '#domain/money';
 import { invalidField } from '../../common/errors.ts';
 import type { Payouts } from '../../interfaces/payouts.ts';
-import { type AirwallexClient, AirwallexError, isRefusal, listOf } from './client.ts';
+import { type AirwallexClient, AirwallexError, listOf } from './client.ts';
 import { transfer } from './resources.ts';
 
 const INVALID = ['validation_failed', 'validation_error'];
@@ -36,7 +36,7 @@ export function createAirwallexPayouts(client: AirwallexClient, clientId: string
       const { id } = await client
         .call('/beneficiaries/create', z.object({ id: z.string() }), body)
         .catch((error: unknown) => {
-          if (!isRefusal(error, ...INVALID)) throw error;
+          if (!(error instanceof AirwallexError && INVALID.includes(error.code))) throw error;
           const part = error.source?.split('.').at(-1)?.replaceAll('_', ' ') ?? 'details';
           throw invalidField('details', `That account can't be paid to. Check the ${part}.`);
         });
@@ -65,7 +65,7 @@ export function createAirwallexPayouts(client: AirwallexClient, clientId: string
         if (!(error instanceof AirwallexError) || error.status !== 400) throw error;
         const [made] = await client.call(`/transfers?request_id=${requestId}`, listOf(transfer));
         if (made) return made;
-        if (isRefusal(error, ...INVALID) && error.source !== 'request_id') {
+        if (INVALID.includes(error.code) && error.source !== 'request_id') {
           return { id: null, status: 'failed' };
         }
         throw error;

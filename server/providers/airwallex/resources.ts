@@ -6,7 +6,7 @@ import type {
   RefundStatus,
   TransferStatus,
 } from '#domain/provider-statuses';
-import type { Dispute, Intent, ProviderRefund } from '../../interfaces/payments.ts';
+import type { Dispute, Intent } from '../../interfaces/payments.ts';
 import type { Transfer } from '../../interfaces/payouts.ts';
 
 // Airwallex's lists of statuses may grow, so one that is not named here means "not over yet".
@@ -55,10 +55,17 @@ const REFUND_STATUSES: Record<string, RefundStatus> = {
 };
 
 export const refund = z
-  .object({ id: z.string(), request_id: z.string().nullish(), status: z.string() })
-  .transform(({ id, request_id, status }): ProviderRefund & { requestId?: string } => ({
+  .object({
+    id: z.string(),
+    request_id: z.string().nullish(),
+    amount: z.number(),
+    currency: z.string(),
+    status: z.string(),
+  })
+  .transform(({ id, request_id, amount, currency, status }) => ({
     id,
-    requestId: request_id ?? undefined,
+    requestId: request_id,
+    amountMinor: toMinor(amount, currency),
     status: REFUND_STATUSES[status] ?? 'pending',
   }));
 

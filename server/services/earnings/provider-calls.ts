@@ -19,12 +19,16 @@ export async function orUnavailable<Result>(ctx: Context, call: Promise<Result>)
   }
 }
 
-/** For work that a job or reconciliation will do anyway: waits a little, and never fails. */
-export async function tryBriefly(ctx: Context, work: Promise<unknown>): Promise<void> {
-  const tried = work.catch((err: unknown) => {
+/** For work that a job or reconciliation will do anyway, so that its failure need stop nothing. */
+export async function tryOnce(ctx: Context, work: Promise<unknown>): Promise<void> {
+  await work.catch((err: unknown) => {
     ctx.log.warn({ err }, 'A call to the payment provider failed, and will be made again');
   });
-  await Promise.race([tried, sleep(PATIENCE, undefined, { ref: false })]);
+}
+
+/** The same, when someone is waiting: a slow call goes on without them. */
+export async function tryBriefly(ctx: Context, work: Promise<unknown>): Promise<void> {
+  await Promise.race([tryOnce(ctx, work), sleep(PATIENCE, undefined, { ref: false })]);
 }
 
 /** Tells the operator of a job that ran out of tries, unless they have yet to deal with it. */

@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import { links } from '#domain/links';
 import { formatMoney } from '#domain/money';
 import { transitionFor } from '#domain/reservation-machine';
+import { after, MINUTE } from '#domain/time';
 import type { Job } from '../../common/background.ts';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
@@ -17,6 +18,9 @@ import { type Locked, lockReservation } from '../reservations/lock.ts';
 import { SYNC_REFUND } from '../reservations/money-jobs.ts';
 
 type Refund = Selectable<RefundTable>;
+
+/** A request that has made no refund by then was refused, and the reply that said so was lost. */
+const APPEARS_WITHIN = 5 * MINUTE;
 
 export const syncRefundJob: Job<{ refundId: string }> = {
   name: SYNC_REFUND.name,
@@ -46,11 +50,14 @@ export async function syncRefund(ctx: Context, id: string): Promise<void> {
   await ctx.db.transaction().execute((trx) => record(ctx, trx, refund, answer));
 }
 
-function askProvider(ctx: Context, refund: Refund): Promise<ProviderRefund> {
-  const { id, attempt, intentId, amountMinor, currency, providerId } = refund;
-  if (amountMinor === 0) return Promise.resolve({ id: null, status: 'settled' });
+async function askProvider(ctx: Context, refund: Refund): Promise<ProviderRefund> {
+  const { id, attempt, intentId, amountMinor, currency, providerId, sentAt } = refund;
+  if (amountMinor === 0) return { id: null, status: 'settled' };
   if (providerId) return ctx.payments.getRefund(providerId);
-  return ctx.payments.refund({ requestId: `${id}-${attempt}`, intentId, amountMinor, currency });
+  const requestId = `${id}-${attempt}`;
+  const answer = await ctx.payments.refund({ requestId, intentId, amountMinor, currency });
+  const isOverdue = sentAt !== null && ctx.clock.now() > after(sentAt, APPEARS_WITHIN);
+  return !answer.id && isOverdue ? { id: null, status: 'failed' } : answer;
 }
 
 async function record(

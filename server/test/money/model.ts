@@ -1,0 +1,123 @@
+import { HOUR, MINUTE } from '#domain/time';
+import { tenth } from './audit.ts';
+
+/**
+ * What the rules say of one dinner, with no database, provider or product code. Each action gives
+ * the code of the refusal that it expects, or makes its change. Times are in milliseconds.
+ */
+export class DinnerModel {
+  orders = [];
+  isCancelled = false;
+
+  constructor({ portionsTotal, price, start, end }) {
+    Object.assign(this, { portionsTotal, price, start, end });
+  }
+
+  in = (...states) => this.orders.filter(({ state }) => states.includes(state));
+  holdOf = (dinerId) => this.in('held').find((order) => order.dinerId === dinerId);
+  isLive = (now) => !this.isCancelled && now < this.end;
+
+  get portionsLeft() {
+    const taken = this.orders.filter((order) => order.keepsPortions);
+    return taken.reduce((left, order) => left - order.portions, this.portionsTotal);
+  }
+
+  /** Whether the guards against idle holds and free addresses could be stopping this diner. */
+  mayBePaused(dinerId) {
+    const own = this.orders.filter((order) => order.dinerId === dinerId);
+    const count = (test) => own.filter(test).length;
+    return (
+      count((order) => order.state === 'lapsed') >= 5 || count((order) => order.backedOut) >= 3
+    );
+  }
+
+  reserve(dinerId, portions, now, id) {
+    const hold = this.holdOf(dinerId);
+    if (!this.isLive(now)) return 'listing_closed';
+    if (portions - (hold?.portions ?? 0) > this.portionsLeft) {
+      return hold || this.portionsLeft > 0 ? 'not_enough_portions' : 'sold_out';
+    }
+    if (hold && hold.portions !== portions) Object.assign(hold, { portions, intentId: undefined });
+    if (hold) return;
+    const expiresAt = Math.min(now + 10 * MINUTE, this.end);
+    this.orders.push({
+      id,
+      dinerId,
+      portions,
+      expiresAt,
+      state: 'held',
+      keepsPortions: true,
+      failures: 0,
+    });
+  }
+
+  lapse(order) {
+    Object.assign(order, { state: 'lapsed', keepsPortions: false });
+  }
+
+  #refund(order) {
+    if (order.state === 'confirmed') order.keepsPortions = false;
+    Object.assign(order, { state: 'refunded', releaseAt: undefined, isHeld: false });
+  }
+
+  cancel(order, { byCook, acceptNoRefund }, now) {
+    if (order.state === 'held') return this.lapse(order);
+    if (order.state !== 'confirmed') return order.keepsPortions ? 'conflict' : undefined;
+    const isFree = now <= this.start - HOUR;
+    if (byCook || isFree) {
+      order.backedOut = !byCook;
+      return this.#refund(order);
+    }
+    if (!acceptNoRefund) return 'no_refund';
+    const releaseAt = this.end + 24 * HOUR;
+    Object.assign(order, { state: 'cancelled_by_diner', keepsPortions: false, releaseAt });
+  }
+
+  cancelDinner(now) {
+    if (!this.isLive(now)) return this.isCancelled ? undefined : 'listing_closed';
+    this.isCancelled = true;
+    for (const order of this.in('held')) this.lapse(order);
+    for (const order of this.in('confirmed', 'cancelled_by_diner')) this.#refund(order);
+  }
+
+  enterCode(order, isRight, now) {
+    if (order.wasCollected && isRight) return;
+    if (order.state !== 'confirmed') return 'conflict';
+    if (order.lockedUntil > now) return 'pickup_locked';
+    if (isRight) {
+      Object.assign(order, { state: 'picked_up', wasCollected: true, releaseAt: now + 24 * HOUR });
+      return;
+    }
+    if (++order.failures % 5 === 0) order.lockedUntil = now + 10 * MINUTE;
+    return 'pickup_code_wrong';
+  }
+
+  reportProblem(order, now) {
+    if (order.wasReported) return;
+    const isInTime = order.state === 'confirmed' ? now >= this.start : now < order.releaseAt;
+    if (!isInTime) return 'conflict';
+    Object.assign(order, { wasReported: true, isHeld: true });
+  }
+
+  decide(order, refunds) {
+    if (refunds ? order.state !== 'confirmed' && !order.releaseAt : !order.isHeld)
+      return 'conflict';
+    if (refunds) this.#refund(order);
+    order.isHeld = false;
+  }
+
+  passTime(now) {
+    if (now < this.end + HOUR) return;
+    for (const order of this.in('confirmed')) {
+      Object.assign(order, { state: 'no_show', releaseAt: this.end + 24 * HOUR });
+    }
+  }
+
+  /** The cook's due in the end, given what diners' banks took back of each order. */
+  earnings(lostOf) {
+    return this.orders
+      .filter((order) => order.releaseAt)
+      .map((order) => order.portions * this.price - lostOf(order))
+      .reduce((sum, kept) => sum + kept - tenth(kept), 0);
+  }
+}

@@ -1,0 +1,187 @@
+import assert from 'node:assert/strict';
+import { cancelListing } from '../../services/cancellations/cancel-listing.ts';
+import { cancelReservation, releaseHold } from '../../services/cancellations/cancel-reservation.ts';
+import { checkPayment } from '../../services/payments/check-payment.ts';
+import { receiveWebhook } from '../../services/payments/receive-webhook.ts';
+import { startPayment } from '../../services/payments/start-payment.ts';
+import { pickUp } from '../../services/reservations/pick-up.ts';
+import { reportProblem } from '../../services/reservations/report-problem.ts';
+import { reserve } from '../../services/reservations/reserve.ts';
+import { isOpen } from '../fakes/airwallex-account.ts';
+import { CARDS } from '../support/scenarios.ts';
+import type { History } from './history.ts';
+
+/** Mostly an order that suits the move, and sometimes one that does not. */
+function anOrder({ model, random }: History, ...states) {
+  return random.pick(random.chance(0.85) ? model.in(...states) : model.orders);
+}
+
+async function hold(h: History) {
+  const { ctx, model, random, listing } = h;
+  const [dinerId, portions] = [random.pick(h.dinerIds), random.pick([1, 1, 1, 2, 2, 3, 4])];
+  const operation = reserve(ctx, dinerId, { listingId: listing.id, portions });
+  const { code, result } = await h.attempt(`hold ${portions}`, operation);
+  if (code === 'reserving_paused') return assert(model.mayBePaused(dinerId), 'paused unfairly');
+  assert.equal(code, model.reserve(dinerId, portions, h.now, result?.id));
+  if (!result) return;
+  assert.equal(result.id, model.holdOf(dinerId).id, 'a second hold');
+  assert.equal(result.dinner.portionsLeft, model.portionsLeft, 'portions left');
+  h.world.owners.set(result.id, h);
+  return model.holdOf(dinerId);
+}
+
+async function openCardForm(h: History, order) {
+  const operation = startPayment(h.ctx, order.dinerId, order.id, { acknowledgedAllergens: [] });
+  const { code, result } = await h.attempt('ask for the intent', operation);
+  if (code === 'unavailable') return;
+  assert.equal(code, ['held', 'confirmed'].includes(order.state) ? undefined : 'hold_ended');
+  if (!result) return;
+  assert.equal((order.intentId ??= result.paymentIntentId), result.paymentIntentId);
+  order.intentIds = [...new Set([...(order.intentIds ?? []), order.intentId])];
+}
+
+/** On any intent that the diner was ever given, whatever has become of the hold since. */
+function useCard(h: History, order) {
+  const intentId = h.random.pick(order.intentIds ?? []);
+  if (!intentId) return;
+  const outcome = h.random.weighted({ good: 8, declined: 1.5, review: 1 });
+  if (outcome === 'review') h.airwallex.review(intentId);
+  else h.airwallex.confirm(intentId, CARDS[outcome]);
+  h.note(`card: ${outcome}`);
+}
+
+async function check(h: History, order) {
+  const { result } = await h.attempt('check', checkPayment(h.ctx, order.dinerId, order.id));
+  if (result && order.state === 'held') h.follow(order, result);
+}
+
+/** Takes waiting webhooks in any order, and loses some and repeats others. */
+async function deliver(h: History) {
+  const { random, events } = h;
+  for (let count = Math.min(events.length, 3); count > 0; count--) {
+    const [event] = events.splice(random.between(0, events.length - 1), 1);
+    const fate = random.weighted({ once: 6, lost: 2, again: 2 });
+    if (fate === 'lost') continue;
+    const { code } = await h.attempt(event.name, receiveWebhook(h.ctx, h.airwallex.sign(event)));
+    assert([undefined, 'unavailable'].includes(code));
+    if (code || fate === 'again') events.push(event);
+  }
+  await h.followHolds();
+}
+
+const on = (states, act) => (h: History) => {
+  const order = anOrder(h, ...states);
+  return order && act(h, order);
+};
+const EARNING = ['picked_up', 'no_show', 'cancelled_by_diner'];
+
+/** Everything that can happen to a dinner, with its weight before and after pickup has ended. */
+export const MOVES: Record<string, [early: number, late: number, move: (h: History) => unknown]> = {
+  hold: [2, 0.2, hold],
+  order: [
+    7,
+    0,
+    async (h) => {
+      const order = await hold(h);
+      if (!order) return;
+      await openCardForm(h, order);
+      useCard(h, order);
+      if (h.random.chance(0.6)) await check(h, order);
+    },
+  ],
+  openCardForm: [1, 0, on(['held'], openCardForm)],
+  useCard: [2.5, 2, on(['held', 'lapsed'], useCard)],
+  deliver: [3, 3, deliver],
+  release: [
+    1,
+    0,
+    on(['held'], async (h, order) => {
+      const { result } = await h.attempt('release', releaseHold(h.ctx, order.dinerId, order.id));
+      if (order.state === 'held') h.follow(order, result, { wasReleased: true });
+    }),
+  ],
+  cancel: [
+    3,
+    0.5,
+    on(['confirmed', 'held'], (h, order) => {
+      const how = { byCook: h.random.chance(0.25), acceptNoRefund: h.random.chance(0.7) };
+      const userId = how.byCook ? h.cookId : order.dinerId;
+      const operation = cancelReservation(h.ctx, userId, order.id, how.acceptNoRefund);
+      return h.expect(
+        `cancel ${JSON.stringify(how)}`,
+        operation,
+        h.model.cancel(order, how, h.now),
+      );
+    }),
+  ],
+  cancelDinner: [
+    0.3,
+    0.1,
+    (h) => {
+      const operation = cancelListing(h.ctx, h.cookId, h.listing.id);
+      return h.expect('cancel the dinner', operation, h.model.cancelDinner(h.now));
+    },
+  ],
+  enterCodes: [
+    3,
+    1,
+    on(['confirmed'], async (h, order) => {
+      if (!order.code) return;
+      const wrongTries = h.random.pick([0, 0, 0, 0, 0, 1, 1, 5]);
+      for (const isRight of [...Array(wrongTries).fill(false), true]) {
+        const code = isRight ? order.code : order.code.replace(/^\d/, (d) => (Number(d) + 1) % 10);
+        const operation = pickUp(h.ctx, h.cookId, order.id, code);
+        await h.expect('enter a code', operation, h.model.enterCode(order, isRight, h.now));
+      }
+    }),
+  ],
+  reportProblem: [
+    0.6,
+    1.5,
+    on(['confirmed', ...EARNING], (h, order) => {
+      const problem = { kind: 'nobody_there', details: '' };
+      const operation = reportProblem(h.ctx, order.dinerId, order.id, problem);
+      return h.expect('report a problem', operation, h.model.reportProblem(order, h.now));
+    }),
+  ],
+  decide: [0.3, 1, on(EARNING, (h, order) => h.decide(order, h.random.chance(0.5)))],
+  dispute: [
+    0.6,
+    1.5,
+    on(['confirmed', 'refunded', ...EARNING], (h, { intentId }) => {
+      const intent = h.airwallex.intents.get(intentId);
+      if (intent?.status !== 'SUCCEEDED' || intent.disputes.length > 0) return;
+      const { captured } = h.airwallex.moneyOf(intentId);
+      h.airwallex.dispute(intentId, h.random.pick([captured, h.random.between(1, captured)]));
+      h.note('dispute');
+    }),
+  ],
+  banksAct: [1, 4, banksAct],
+  setAccount: [0.1, 0.5, (h) => h.setAccount(h.random.pick(['31926819', '31920000']))],
+};
+
+function banksAct(h: History) {
+  const { airwallex, random } = h;
+  const owned = (resources, ...statuses) =>
+    resources
+      .values()
+      .filter(({ owner, status }) => statuses.includes(status) && h.world.ownerOf(owner) === h);
+  for (const refund of owned(airwallex.refunds, 'RECEIVED', 'ACCEPTED')) {
+    airwallex.moveRefund(refund, random.pick(['ACCEPTED', 'SETTLED', 'FAILED']));
+    h.note(`refund ${refund.status}`);
+  }
+  for (const transfer of owned(airwallex.transfers, 'PROCESSING', 'PAID')) {
+    airwallex.moveTransfer(transfer, random.pick(['PAID', 'PAID', 'FAILED']));
+    h.note(`transfer ${transfer.status}`);
+  }
+  for (const dispute of h.disputes().filter(isOpen)) {
+    airwallex.moveDispute(dispute, random.pick(['WON', 'LOST']));
+    h.note(`dispute ${dispute.status}`);
+  }
+}
+
+export async function makeAMove(h: History) {
+  const column = h.now < h.model.end ? 0 : 1;
+  const weights = Object.entries(MOVES).map(([name, move]) => [name, move[column]]);
+  await MOVES[h.random.weighted(Object.fromEntries(weights))][2](h);
+}
