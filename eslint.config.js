@@ -3,7 +3,14 @@ import angular from 'angular-eslint';
 import { defineConfig } from 'eslint/config';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.test.ts', '**/*.spec.ts', 'server/test/**', 'e2e/**', 'src/testing/**'];
+const TESTS = [
+  '**/*.test.ts',
+  '**/*.spec.ts',
+  'server/test/**',
+  'e2e/**',
+  'bench/screens/**',
+  'src/testing/**',
+];
 const TOOL_CONFIGS = ['*.config.js', '{vitest,playwright}.config.ts', '.dependency-cruiser.js'];
 
 export default defineConfig(

@@ -4,6 +4,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { MAX_JSON_BYTES } from '#domain/limits';
 import { MINUTE } from '#domain/time';
+import { publishAppLinks } from './common/app-links.ts';
 import type { Context } from './common/context.ts';
 import { replyWithError } from './common/error-replies.ts';
 import { monitorRequests } from './common/monitoring.ts';
@@ -41,6 +42,7 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   });
   const route = createRouter(app, ctx);
   for (const routes of allRoutes) routes(route, ctx);
+  publishAppLinks(app, ctx.config);
   await app.register(serveApp, { config: ctx.config });
   return app;
 }

@@ -38,7 +38,6 @@ export async function doctor(config: Config): Promise<boolean> {
   ];
   for (const [label, port, vendors] of VENDOR_CHECKS) {
     if (vendors.some((vendor) => uses(config, vendor))) {
-      // @ts-ignore
       results.push(await check(label, () => ports[port].probe()));
     } else {
       console.log(`-     ${label}: not configured`);

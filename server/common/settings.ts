@@ -67,6 +67,8 @@ export const settingsSchema = z.object({
   APPLE_PRIVATE_KEY: privateKey.optional(),
   APPLE_BASE_URL: baseUrl.default('https://appleid.apple.com'),
 
+  ANDROID_CERT_FINGERPRINTS: commaList.optional(),
+
   AIRWALLEX_ENV: choice('demo', 'prod').optional(),
   AIRWALLEX_CLIENT_ID: text,
   AIRWALLEX_API_KEY: text,

@@ -1,9 +1,8 @@
-import { Component, inject, input } from '@angular/core';
+import { Component, input } from '@angular/core';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { NavController } from '@ionic/angular/nav-controller';
 import { arrowBack } from 'ionicons/icons';
+import { injectGoBack } from '../common/go-back';
 
 /** The top of a screen: its title, a way back if it has one, and any actions put inside it. */
 @Component({
@@ -52,17 +51,10 @@ import { arrowBack } from 'ionicons/icons';
   `,
 })
 export class PageHeader {
-  readonly #navigation = inject(NavController);
-  readonly #outlet = inject(IonRouterOutlet);
-
   readonly heading = input.required<string>();
   /** Where Back leads when the screen was opened directly, by a link or a push. */
   readonly backTo = input<string>();
 
   protected readonly arrowBack = arrowBack;
-
-  protected goBack(fallback: string): void {
-    if (this.#outlet.canGoBack()) this.#navigation.back();
-    else void this.#navigation.navigateBack(fallback);
-  }
+  protected readonly goBack = injectGoBack();
 }

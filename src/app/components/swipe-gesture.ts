@@ -45,6 +45,11 @@ export class SwipeGesture {
       click.stopPropagation();
     };
     this.#element.addEventListener('click', swallowClick, { capture: true });
+    // Left to the browser, a quick swipe becomes an unseen fling, and the next tap only stops it.
+    const keepFromBrowser = (move: TouchEvent): void => {
+      if (this.isDragging() && move.cancelable) move.preventDefault();
+    };
+    this.#element.addEventListener('touchmove', keepFromBrowser, { passive: false });
   }
 
   protected press(event: PointerEvent): void {

@@ -1,4 +1,4 @@
-import { effect, inject, Injectable, untracked } from '@angular/core';
+import { effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { createParser } from 'eventsource-parser';
 import { filter, merge, type Observable, Subject } from 'rxjs';
 import type { LiveEvent, Topic } from '#domain/live-events';
@@ -12,18 +12,25 @@ import { Session } from './session';
 const SILENCE_LIMIT = 60 * SECOND;
 const MAX_RETRY_PAUSE = 8 * SECOND;
 
-/** The server's event stream, kept open while someone is signed in. */
+/** The server's event stream, kept open while someone is signed in and the app is on screen. */
 @Injectable({ providedIn: 'root' })
 export class LiveUpdates {
   readonly #api = inject(Api);
   readonly #connection = inject(Connection);
   readonly #events = new Subject<LiveEvent>();
+  #attempt: AbortController | undefined;
 
   constructor() {
     const session = inject(Session);
+    const isHidden = signal(document.hidden);
+    document.addEventListener('visibilitychange', () => isHidden.set(document.hidden));
+    // After a lost request, connecting afresh finds out when the server is back.
+    effect(() => {
+      if (!this.#connection.serverAnswers()) this.#attempt?.abort();
+    });
     effect((onCleanup) => {
       const token = session.token();
-      if (!token || !this.#connection.hasNetwork()) return;
+      if (!token || isHidden() || !this.#connection.hasNetwork()) return;
       const stop = new AbortController();
       onCleanup(() => stop.abort());
       void untracked(() => this.#stayConnected(token, stop.signal));
@@ -60,7 +67,7 @@ export class LiveUpdates {
   }
 
   async #listen(token: string, stop: AbortSignal, onAlive: () => void): Promise<void> {
-    const attempt = new AbortController();
+    const attempt = (this.#attempt = new AbortController());
     const abort = (): void => attempt.abort();
     stop.throwIfAborted();
     stop.addEventListener('abort', abort, { signal: attempt.signal });
