@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { Camera, CameraErrorCode, CameraResultType, CameraSource } from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
-import { AndroidSettings, IOSSettings, NativeSettings } from 'capacitor-native-settings';
 import { CameraRecovery, readPhoto } from './camera-recovery';
+import { openDeviceSettings } from './device-settings';
 import { Dialogs } from './dialogs';
 
 type Source = 'camera' | 'library';
@@ -49,11 +49,7 @@ export class DeviceCamera {
         'We only use the photos that you choose. Allow access in Settings, or carry on without a photo.',
       confirm: 'Open Settings',
     });
-    if (!wantsSettings) return;
-    await NativeSettings.open({
-      optionAndroid: AndroidSettings.ApplicationDetails,
-      optionIOS: IOSSettings.App,
-    });
+    if (wantsSettings) await openDeviceSettings();
   }
 }
 

@@ -72,15 +72,15 @@ export default class PostTonightPage {
     const [id, dishes] = [this.chosenId(), this.dishes.items()];
     return !id && dishes.length === 1 ? dishes[0] : dishes.find((dish) => dish.id === id);
   });
-  /** A dish from further down the collection than its first page. */
-  readonly #unlistedDish = query('GET /dishes/:id', {
+  /** The list has the dish at once, unless it is further down than the first page. */
+  protected readonly fetchedDish = query('GET /dishes/:id', {
     input: () => {
       const id = this.chosenId();
-      return id && this.dishes.hasMore() && !this.#listedDish() ? { params: { id } } : undefined;
+      return id ? { params: { id } } : undefined;
     },
     refreshOn: ['dishes'],
   });
-  protected readonly dish = computed(() => this.#listedDish() ?? this.#unlistedDish.value());
+  protected readonly dish = computed(() => this.#listedDish() ?? this.fetchedDish.value());
 
   protected readonly post = new PostForm(this.dish);
   protected readonly draft = keepDraft(() => {
