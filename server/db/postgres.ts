@@ -18,6 +18,8 @@ export function openPostgres(url: string, poolSize: number, log: Logger): Databa
   const pool = new pg.Pool({
     ...settings,
     max: poolSize,
+    // Every query is short, so compiling one that is estimated to be long only ever adds to it.
+    options: '-c jit=off',
     // Connections hold the named statements' plans, so they are worth keeping through a lull.
     idleTimeoutMillis: 5 * MINUTE,
   });

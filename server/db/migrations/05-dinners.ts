@@ -1,3 +1,4 @@
+// `unestimated` in the listings service says why the partial indexes are written with `coalesce`.
 export const dinners = `
 create table dishes (
   id uuid primary key default gen_random_uuid(),
@@ -38,9 +39,12 @@ create table listings (
   followers_told_at timestamptz,
   created_at timestamptz not null
 );
-create index listings_open_by_pos on listings using gist (pos) where status = 'open';
-create index listings_open_by_cook on listings (cook_id) where status = 'open';
-create index listings_live_by_end on listings (pickup_end) where status in ('open', 'sold_out');
+create index listings_open_by_pos on listings using gist (pos)
+  where coalesce(status = 'open', false);
+create index listings_live_by_cook on listings (cook_id)
+  where coalesce(status in ('open', 'sold_out'), false);
+create index listings_live_by_end on listings (pickup_end)
+  where coalesce(status in ('open', 'sold_out'), false);
 create index listings_by_cook on listings (cook_id, created_at, id);
 create index listings_by_dish on listings (dish_id, created_at);
 create unique index listings_by_request on listings (cook_id, request_id)

@@ -2,7 +2,7 @@ import { newAllergens } from '#domain/allergens';
 import type { DishInput, OwnDish } from '#domain/api/dishes';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
-import { lockAuthor } from '../listings/lock-author.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import { requireOwnPhotos } from '../photos/require-own-photos.ts';
 import { correctAllergens } from './correct-allergens.ts';
 import { getOwnDish } from './own-dishes.ts';
@@ -14,7 +14,7 @@ export function updateDish(
   input: DishInput,
 ): Promise<OwnDish> {
   return ctx.db.transaction().execute(async (trx) => {
-    await lockAuthor(trx, ownerId);
+    await lockCaller(trx, ownerId);
     const now = ctx.clock.now();
     const dish = await getOwnDish(trx, ownerId, id, now);
     const newPhotos = input.photoUrls.filter((url) => !dish.photoUrls.includes(url));

@@ -68,16 +68,19 @@ function feedQuery(count: number): FeedQuery {
   return precompile((arg: Arg<FeedArgs>) => {
     const chord = sql`(listings.pos <-> ${arg('centre')}::cube)`;
     const isBeyondCursor = sql`(${chord}, listings.id) > (${arg('lastChord')}, ${arg('lastId')})`;
+    // As subqueries, so that no plan made for their values looks better than the reusable one.
+    const amongFollowed = sql`(select ${arg('amongFollowed')}::boolean)`;
+    const friendsOnly = sql`(select ${arg('friendsOnly')}::boolean)`;
     const isFollowed = isByFollowedCook(arg('viewerId'));
     const onOffer = isOnOffer(arg('viewerId'), arg('now'));
     return sql<CardRow & { chord: number }>`
       select ${dinnerSummaryFrom('found')} as summary, lat, lng, is_followed, chord
       from (
         (select *, true as is_followed, ${chord} as chord from listings
-          where ${arg('amongFollowed')} and ${isFollowed} and ${isBeyondCursor} and ${onOffer})
+          where ${amongFollowed} and ${isFollowed} and ${isBeyondCursor} and ${onOffer})
         union all
         (select *, false, ${chord} from listings
-          where not ${arg('friendsOnly')} and (${arg('amongFollowed')} or ${isBeyondCursor})
+          where not ${friendsOnly} and (${amongFollowed} or ${isBeyondCursor})
             and not ${isFollowed} and ${onOffer}
           order by ${chord} fetch first ${sql.lit(count)} rows with ties)
       ) found

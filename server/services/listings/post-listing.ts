@@ -8,17 +8,19 @@ import type { Context } from '../../common/context.ts';
 import { AppError, invalidField, notFound } from '../../common/errors.ts';
 import { toCube } from '../../db/cube.ts';
 import type { Trx } from '../../db/schema.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import type { Locale } from '../places/locale-at.ts';
 import { getListing } from './get-listing.ts';
 import { EVENT_COLUMNS, listingChanged } from './listing-events.ts';
-import { lockAuthor } from './lock-author.ts';
 import { tellFollowers } from './tell-followers.ts';
 import { isLiveAt } from './visibility.ts';
 
 export function postListing(ctx: Context, cookId: string, input: ListingInput): Promise<Listing> {
   return ctx.db.transaction().execute(async (trx) => {
     const now = ctx.clock.now();
-    const { hasDeclared } = await lockAuthor(trx, cookId);
+    // A cook's posts and dish changes take turns, so that no race passes the daily limit or posts
+    // a dish without an allergen that is just being added.
+    await lockCaller(trx, cookId);
     const postedId = await findPosted(trx, cookId, input);
     if (postedId) return getListing(trx, cookId, postedId);
 
@@ -30,10 +32,11 @@ export function postListing(ctx: Context, cookId: string, input: ListingInput): 
       .executeTakeFirstOrThrow(notFound);
     const address = await trx
       .selectFrom('addresses')
-      .selectAll()
+      .innerJoin('users', 'users.id', 'addresses.userId')
+      .selectAll('addresses')
       .where('userId', '=', cookId)
-      .executeTakeFirst();
-    if (!address || !hasDeclared) throw new AppError('cook_setup_needed');
+      .where('cookDeclaredAt', 'is not', null)
+      .executeTakeFirstOrThrow(() => new AppError('cook_setup_needed'));
     requirePostableIn(address, ctx, input, now);
     await requireRoomToday(trx, cookId, now);
 

@@ -5,7 +5,8 @@ import { follows, isVisibleUser, type UserId } from '../people/visibility.ts';
 /** Whether someone is among those whom a dinner is offered to. It says nothing of blocks. */
 export function isInAudience(userId: UserId, table = 'listings'): RawBuilder<boolean> {
   const cookId = sql.ref<string>(`${table}.cookId`);
-  return sql`(${sql.ref(`${table}.audience`)} = 'everyone' or ${follows(cookId, userId)})`;
+  // The inner select stops the planner from hashing all of the user's followers for one look-up.
+  return sql`(${sql.ref(`${table}.audience`)} = 'everyone' or (select ${follows(cookId, userId)}))`;
 }
 
 /** Whether the cook of the listing in `table` is neither blocked, suspended nor deleted. */
@@ -21,20 +22,29 @@ export function isVisibleListing(viewerId: UserId, table = 'listings'): RawBuild
     or (${isInAudience(viewerId, table)} and ${hasVisibleCook(viewerId, table)}))`;
 }
 
-/** The statuses are literals, so that the planner can use the indexes over live listings. */
-export const hasLiveStatus = sql<boolean>`listings.status in (${sql.join(
-  LIVE_LISTING_STATUSES.map((status) => sql.lit(status)),
-)})`;
+/**
+ * Hides a condition from the planner's statistics. Those are mostly gathered when tonight's dinners
+ * do not exist yet, and a planner that expects none reads and sorts them all. The partial indexes
+ * on `listings` are declared in the same form, and serve only conditions that match it.
+ */
+function unestimated(condition: RawBuilder<boolean>): RawBuilder<boolean> {
+  return sql`coalesce(${condition}, false)`;
+}
+
+const liveStatuses = sql.join(LIVE_LISTING_STATUSES.map((status) => sql.lit(status)));
+
+export const hasLiveStatus = unestimated(sql`listings.status in (${liveStatuses})`);
 
 /** Open or sold out, and not merely waiting for the sweep that closes it. */
 export function isLiveAt(now: Date | Expression<Date>): RawBuilder<boolean> {
-  return sql`(${hasLiveStatus} and listings.pickup_end > ${now})`;
+  return sql`(${hasLiveStatus} and ${unestimated(sql`listings.pickup_end > ${now}`)})`;
 }
 
 /** What a viewer can find on Tonight: other people's open dinners. */
 export function isOnOffer(viewerId: UserId, now: Date | Expression<Date>): RawBuilder<boolean> {
-  return sql`(listings.status = 'open' and listings.pickup_end > ${now}
-    and listings.cook_id <> ${viewerId} and ${isInAudience(viewerId)} and ${hasVisibleCook(viewerId)})`;
+  return sql`(${unestimated(sql`listings.status = 'open'`)} and ${isLiveAt(now)}
+    and listings.cook_id <> ${viewerId}
+    and ${isInAudience(viewerId)} and ${hasVisibleCook(viewerId)})`;
 }
 
 /** Whether the viewer follows the listing's cook, for many listings at the cost of one look-up. */

@@ -3,7 +3,7 @@ import { canEditNote } from '#domain/warm-notes';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import { AppError } from '../../common/errors.ts';
-import { lockAuthor } from '../listings/lock-author.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import { requireVisibleUser } from '../people/require-visible.ts';
 import { requireOwnPhotos } from '../photos/require-own-photos.ts';
 import { getOwnNote } from './read-notes.ts';
@@ -15,7 +15,7 @@ export function editNote(
   { text, hearts = null, photoUrl = null }: NoteInput,
 ): Promise<WarmNote> {
   return ctx.db.transaction().execute(async (trx) => {
-    await lockAuthor(trx, authorId);
+    await lockCaller(trx, authorId);
     const note = await getOwnNote(trx, authorId, reservationId);
     await requireVisibleUser(trx, authorId, note.cookId);
     if (!canEditNote(new Date(note.createdAt), ctx.clock.now())) throw new AppError('note_closed');

@@ -5,7 +5,7 @@ import { canWriteNote } from '#domain/warm-notes';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import { AppError, notFound } from '../../common/errors.ts';
-import { lockAuthor } from '../listings/lock-author.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import { requireVisibleUser } from '../people/require-visible.ts';
 import { notify } from '../notices/notify.ts';
 import { requireOwnPhotos } from '../photos/require-own-photos.ts';
@@ -18,7 +18,7 @@ export function writeNote(
   input: NoteInput,
 ): Promise<WarmNote> {
   return ctx.db.transaction().execute(async (trx) => {
-    await lockAuthor(trx, authorId);
+    await lockCaller(trx, authorId);
     const { cookId, status, pickedUpAt } = await trx
       .selectFrom('reservations')
       .select(['cookId', 'status', 'pickedUpAt'])
