@@ -1,9 +1,51 @@
-import { Component } from '@angular/core';
+import { Component, inject } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { peopleOutline } from 'ionicons/icons';
+import { EmptyState } from '../../components/empty-state';
 import { PageHeader } from '../../components/page-header';
+import { PersonRow } from '../../components/person-row';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Blocks } from '../../services/blocks';
+import { pagedQuery } from '../../services/query';
 
 @Component({
   selector: 'app-blocked',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Blocked people" />',
+  imports: [EmptyState, IonContent, PageHeader, PersonRow, PullToRefresh, QueryState],
+  template: `
+    <app-page-header heading="Blocked people" backTo="/settings" />
+    <ion-content>
+      <app-pull-to-refresh [queries]="[blocked]" />
+      <div class="page">
+        <app-query-state [query]="blocked">
+          <p class="muted">You and these people can’t see or message each other.</p>
+          <ul class="card divided">
+            @for (person of blocked.items(); track person.id) {
+              <li>
+                <app-person-row [person]="person" [isLinked]="false">
+                  <button
+                    type="button"
+                    class="button outline compact"
+                    [attr.aria-label]="'Unblock ' + person.displayName"
+                    (click)="blocks.unblock(person)"
+                  >
+                    Unblock
+                  </button>
+                </app-person-row>
+              </li>
+            }
+          </ul>
+          <app-empty-state empty [icon]="emptyIcon" heading="Nobody is blocked">
+            <p>To block someone, open the menu at the top of their profile.</p>
+          </app-empty-state>
+        </app-query-state>
+      </div>
+    </ion-content>
+  `,
+  styles: 'li { padding: 12px 14px; }',
 })
-export default class BlockedPage {}
+export default class BlockedPage {
+  protected readonly emptyIcon = peopleOutline;
+  protected readonly blocks = inject(Blocks);
+  protected readonly blocked = pagedQuery('GET /blocks');
+}

@@ -1,9 +1,87 @@
-import { Component } from '@angular/core';
+import { Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { links } from '#domain/links';
+import { formatMoney } from '#domain/money';
+import { messageOf } from '../../common/api-error';
+import { MenuRow } from '../../components/menu-row';
 import { PageHeader } from '../../components/page-header';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Api } from '../../services/api';
+import { Connection } from '../../services/connection';
+import { Dialogs } from '../../services/dialogs';
+import { query } from '../../services/query';
+import { Session } from '../../services/session';
 
 @Component({
   selector: 'app-delete-account',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Delete account" />',
+  imports: [IonContent, IonFooter, MenuRow, PageHeader, PullToRefresh, QueryState, RouterLink],
+  templateUrl: './delete-account.page.html',
+  styles: `
+    label {
+      min-height: var(--target);
+      font-weight: 600;
+    }
+    input {
+      flex: none;
+      width: 24px;
+      height: 24px;
+      margin: 0;
+      accent-color: var(--danger);
+    }
+  `,
 })
-export default class DeleteAccountPage {}
+export default class DeleteAccountPage {
+  readonly #api = inject(Api);
+  readonly #dialogs = inject(Dialogs);
+  readonly #isOnline = inject(Connection).isOnline;
+  readonly #session = inject(Session);
+  readonly #isDeleting = signal(false);
+
+  protected readonly links = links;
+  protected readonly router = inject(Router);
+  protected readonly check = query('GET /me/deletion', {
+    refreshOn: ['listings', 'reservations', 'earnings'],
+    save: 'nothing',
+  });
+  protected readonly unpaid = computed(() =>
+    (this.check.value()?.unpaid ?? [])
+      .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency))
+      .join(' and '),
+  );
+  /** Agreed for one amount: if that changes, it must be agreed again. */
+  protected readonly givesUpEarnings = linkedSignal({
+    source: this.unpaid,
+    computation: () => false,
+  });
+  protected readonly failure = signal<string | undefined>(undefined);
+  protected readonly canDelete = computed(
+    () =>
+      this.check.value()?.blockers.length === 0 &&
+      (!this.unpaid() || this.givesUpEarnings()) &&
+      this.#isOnline() &&
+      !this.#isDeleting(),
+  );
+
+  protected async deleteAccount(): Promise<void> {
+    const isSure = await this.#dialogs.confirm({
+      title: 'Delete your account for good?',
+      message: 'This can’t be undone.',
+      confirm: 'Delete',
+      cancel: 'Keep my account',
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    this.#isDeleting.set(true);
+    try {
+      await this.#api.call('DELETE /me', { query: { giveUpEarnings: this.givesUpEarnings() } });
+      await this.#session.end();
+    } catch (error) {
+      this.failure.set(messageOf(error));
+      await this.check.refresh();
+      this.#isDeleting.set(false);
+    }
+  }
+}

@@ -1,9 +1,61 @@
-import { Component } from '@angular/core';
+import { Component, effect, inject, signal, untracked } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { IonContent } from '@ionic/angular/ion-content';
+import { notificationsOutline } from 'ionicons/icons';
+import { EmptyState } from '../../components/empty-state';
 import { PageHeader } from '../../components/page-header';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Api } from '../../services/api';
+import { pageIsInView } from '../../services/in-view';
+import { LiveUpdates } from '../../services/live-updates';
+import { pagedQuery } from '../../services/query';
+import { ServerConfig } from '../../services/server-config';
+import { NoticeRow } from './notice-row';
 
 @Component({
   selector: 'app-notices',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Notices" />',
+  imports: [EmptyState, IonContent, NoticeRow, PageHeader, PullToRefresh, QueryState],
+  template: `
+    <app-page-header heading="Notices" backTo="/tabs/tonight" />
+    <ion-content>
+      <app-pull-to-refresh [queries]="[notices]" />
+      <div class="page">
+        <app-query-state [query]="notices">
+          <ul class="card divided">
+            @for (notice of notices.items(); track notice.id) {
+              <li>
+                <app-notice-row [notice]="notice" [isNew]="newIds().has(notice.id)" [now]="now()" />
+              </li>
+            }
+          </ul>
+          <app-empty-state empty [icon]="emptyIcon" heading="Nothing new">
+            <p>Reservations, warm notes and your friends’ dinners will show up here.</p>
+          </app-empty-state>
+        </app-query-state>
+      </div>
+    </ion-content>
+  `,
 })
-export default class NoticesPage {}
+export default class NoticesPage {
+  protected readonly emptyIcon = notificationsOutline;
+  protected readonly now = inject(ServerConfig).now;
+  protected readonly notices = pagedQuery('GET /notices', { refreshOn: ['notices'] });
+  /** Seeing a notice marks it read, but it stays picked out for as long as this screen is open. */
+  protected readonly newIds = signal<ReadonlySet<string>>(new Set());
+
+  constructor() {
+    const api = inject(Api);
+    const isInView = pageIsInView();
+    effect(() => {
+      const unread = this.notices.items().filter(({ isRead }) => !isRead);
+      if (unread.length === 0 || !isInView()) return;
+      this.newIds.update((ids) => new Set([...ids, ...unread.map(({ id }) => id)]));
+      untracked(() => api.call('POST /notices/read', { body: {} })).catch(() => undefined);
+    });
+    inject(LiveUpdates)
+      .on('notice')
+      .pipe(takeUntilDestroyed())
+      .subscribe(() => void this.notices.refresh());
+  }
+}

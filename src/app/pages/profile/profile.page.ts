@@ -1,9 +1,102 @@
-import { Component } from '@angular/core';
+import { Component, computed, inject, input, signal, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { NavController } from '@ionic/angular/nav-controller';
+import { ellipsisHorizontal } from 'ionicons/icons';
+import type { Profile } from '#domain/api/people';
+import { links } from '#domain/links';
+import { FollowButton } from '../../components/follow-button';
+import { MenuRow } from '../../components/menu-row';
 import { PageHeader } from '../../components/page-header';
+import { PullToRefresh } from '../../components/pull-to-refresh';
+import { QueryState } from '../../components/query-state';
+import { Blocks } from '../../services/blocks';
+import { Dialogs } from '../../services/dialogs';
+import { Follows } from '../../services/follows';
+import { pagedQuery, query } from '../../services/query';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import { ReportSheet } from '../report/report.sheet';
+import { DinnerList } from './dinner-list';
+import { Kitchen } from './kitchen';
+import { ProfileCard } from './profile-card';
+
+const SHARED_AT_FIRST = 3;
 
 @Component({
   selector: 'app-profile',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Profile" />',
+  imports: [
+    DinnerList,
+    FollowButton,
+    IonContent,
+    IonIcon,
+    Kitchen,
+    MenuRow,
+    PageHeader,
+    ProfileCard,
+    PullToRefresh,
+    QueryState,
+    RouterLink,
+  ],
+  templateUrl: './profile.page.html',
+  styles: `
+    .actions {
+      align-self: stretch;
+
+      > * {
+        flex: 1 1 8rem;
+      }
+    }
+  `,
 })
-export default class ProfilePage {}
+export default class ProfilePage {
+  readonly #blocks = inject(Blocks);
+  readonly #dialogs = inject(Dialogs);
+  readonly #myId = inject(Session).userId;
+  readonly #navigation = inject(NavController);
+  readonly #sheets = inject(Sheets);
+  readonly #params = computed(() => ({ id: this.id() }));
+
+  readonly id = input.required<string>();
+
+  protected readonly links = links;
+  protected readonly moreIcon = ellipsisHorizontal;
+  protected readonly follows = inject(Follows);
+  protected readonly kitchen = viewChild(Kitchen);
+  protected readonly isMine = computed(() => this.id() === this.#myId());
+  protected readonly profile = query('GET /users/:id', {
+    input: () => ({ params: this.#params() }),
+    refreshOn: ['follows', 'me'],
+  });
+  protected readonly tonight = pagedQuery('GET /users/:id/listings', {
+    input: () => ({ params: this.#params(), query: { when: 'live' as const } }),
+    refreshOn: ['listings', 'reservations'],
+  });
+  protected readonly shared = pagedQuery('GET /users/:id/shared-dinners', {
+    input: () => (this.isMine() ? undefined : { params: this.#params() }),
+    refreshOn: ['reservations'],
+  });
+  protected readonly sharedLimit = signal(SHARED_AT_FIRST);
+  protected readonly queries = computed(() =>
+    [this.profile, this.tonight, this.shared, this.kitchen()].filter((part) => part !== undefined),
+  );
+
+  protected async showMoreShared(): Promise<void> {
+    if (this.sharedLimit() >= this.shared.items().length) await this.shared.loadMore();
+    this.sharedLimit.set(this.shared.items().length);
+  }
+
+  protected async openMenu(person: Profile): Promise<void> {
+    const choice = await this.#dialogs.choose(person.displayName, [
+      { text: 'Report', value: 'report' },
+      { text: 'Block', value: 'block', isDestructive: true },
+    ]);
+    if (choice === 'report') {
+      await this.#sheets.open(ReportSheet, { targetType: 'user', targetId: person.id });
+    }
+    if (choice === 'block' && (await this.#blocks.block(person))) {
+      await this.#navigation.navigateBack('/tabs/foodies');
+    }
+  }
+}

@@ -1,9 +1,72 @@
-import { Component } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { links } from '#domain/links';
+import { countOf } from '#domain/text';
+import { ALLERGEN_NAMES } from '../../common/allergen-names';
+import { MenuRow } from '../../components/menu-row';
 import { PageHeader } from '../../components/page-header';
+import { Account } from '../../services/account';
+import { Outbox } from '../../services/chat/outbox';
+import { Dialogs } from '../../services/dialogs';
+import { Session } from '../../services/session';
+import { Sheets } from '../../services/sheets';
+import { AreaSheet } from '../area/area.sheet';
+import { PickupAddressSheet } from '../pickup-address/pickup-address.sheet';
+import { About } from './about';
+import { AllergensSheet } from './allergens.sheet';
+import { NoticeSettings } from './notice-settings';
+import { RadiusSetting } from './radius-setting';
 
 @Component({
   selector: 'app-settings',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Settings" />',
+  imports: [About, IonContent, MenuRow, NoticeSettings, PageHeader, RadiusSetting, RouterLink],
+  templateUrl: './settings.page.html',
+  styles: `
+    .page {
+      gap: 28px;
+    }
+    .card > .danger {
+      color: var(--danger);
+    }
+  `,
 })
-export default class SettingsPage {}
+export default class SettingsPage {
+  readonly #account = inject(Account);
+  readonly #dialogs = inject(Dialogs);
+  readonly #sheets = inject(Sheets);
+  readonly #unsent = inject(Outbox).queue.messages;
+
+  protected readonly me = inject(Session).user;
+  protected readonly myProfile = links.profile(inject(Session).userId());
+  protected readonly avoided = computed(() =>
+    this.me()
+      ?.avoidAllergens.map((allergen) => ALLERGEN_NAMES[allergen])
+      .join(', '),
+  );
+
+  protected async changeArea(): Promise<void> {
+    await this.#sheets.open(AreaSheet);
+  }
+
+  protected async changeAddress(): Promise<void> {
+    await this.#sheets.open(PickupAddressSheet);
+  }
+
+  protected async changeAllergens(): Promise<void> {
+    await this.#sheets.open(AllergensSheet);
+  }
+
+  protected async signOut(): Promise<void> {
+    const unsent = this.#unsent().length;
+    const isSure = await this.#dialogs.confirm({
+      title: 'Sign out?',
+      message: unsent
+        ? `${countOf(unsent, 'unsent message')} will be deleted from this device.`
+        : 'Drafts and saved pickup codes leave this device. Your account stays as it is.',
+      confirm: 'Sign out',
+      isDestructive: unsent > 0,
+    });
+    if (isSure) await this.#account.signOut();
+  }
+}

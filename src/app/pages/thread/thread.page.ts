@@ -1,9 +1,130 @@
-import { Component } from '@angular/core';
+import { Component, computed, effect, inject, input, untracked, viewChild } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { chatbubbleOutline } from 'ionicons/icons';
+import type { Person } from '#domain/api/fields';
+import { links } from '#domain/links';
+import { firstName } from '#domain/text';
+import { hasCode } from '../../common/api-error';
+import { Avatar } from '../../components/avatar';
+import { EmptyState } from '../../components/empty-state';
+import { LoadMore } from '../../components/load-more';
 import { PageHeader } from '../../components/page-header';
+import { QueryState } from '../../components/query-state';
+import type { OutgoingMessage } from '../../interfaces/outgoing-message';
+import { Chat } from '../../services/chat/chat';
+import { messagesQuery } from '../../services/chat/chat-queries';
+import { Outbox } from '../../services/chat/outbox';
+import { Connection } from '../../services/connection';
+import { pageIsInView } from '../../services/in-view';
+import { query } from '../../services/query';
+import { ServerConfig } from '../../services/server-config';
+import { Session } from '../../services/session';
+import { Composer } from './composer';
+import { MessageRow } from './message-row';
+import { threadRows } from './thread-rows';
+import { ThreadScroller } from './thread-scroller';
 
 @Component({
   selector: 'app-thread',
-  imports: [PageHeader],
-  template: '<app-page-header heading="Conversation" />',
+  imports: [
+    Avatar,
+    Composer,
+    EmptyState,
+    IonFooter,
+    LoadMore,
+    MessageRow,
+    PageHeader,
+    QueryState,
+    RouterLink,
+    ThreadScroller,
+  ],
+  templateUrl: './thread.page.html',
+  styles: `
+    :host {
+      background: var(--ground);
+    }
+    /* Earlier messages are at the top, so this reaches down towards the reader. */
+    app-load-more {
+      margin-block: 0 -100vh;
+      padding-block: 0 100vh;
+    }
+    .day {
+      padding-block: 10px 12px;
+      font-size: 0.8125rem;
+      font-weight: 600;
+      text-align: center;
+    }
+  `,
 })
-export default class ThreadPage {}
+export default class ThreadPage {
+  readonly #chat = inject(Chat);
+  readonly #myId = inject(Session).userId;
+  readonly #now = inject(ServerConfig).now;
+  readonly #outbox = inject(Outbox);
+  readonly #unsent = computed(() =>
+    this.#outbox.queue.messages().filter(({ to }) => to.id === this.id()),
+  );
+  readonly #handedOver = inject(Router).currentNavigation()?.extras.state?.['person'] as
+    Person | undefined;
+
+  /** The other person's id. */
+  readonly id = input.required<string>();
+
+  protected readonly links = links;
+  protected readonly emptyIcon = chatbubbleOutline;
+  protected readonly composer = viewChild(Composer);
+  protected readonly messages = messagesQuery(this.id);
+  /** Its skeleton and failures go at the end, where the reader is; paging is done at the top. */
+  protected readonly firstPage = {
+    value: this.messages.value,
+    failure: this.messages.failure,
+    refresh: () => this.messages.refresh(),
+  };
+  protected readonly profile = query('GET /users/:id', {
+    input: () => ({ params: { id: this.id() } }),
+  });
+  protected readonly isGone = computed(() => hasCode(this.profile.failure(), 'not_found'));
+  /** Offline, a message can be queued even for someone whose profile the device has not saved. */
+  protected readonly other = computed(() => {
+    if (this.isGone()) return undefined;
+    const known = this.profile.value() ?? this.#handedOver ?? this.#unsent()[0]?.to;
+    const nameless = { id: this.id(), displayName: 'Neighbour', photoUrl: null, isSample: false };
+    return known ?? (this.profile.failure() && nameless);
+  });
+  protected readonly name = computed(() => firstName(this.other()?.displayName ?? ''));
+  protected readonly rows = computed(() =>
+    threadRows(
+      this.isGone() ? [] : this.messages.items(),
+      this.#unsent(),
+      this.#myId(),
+      this.#now(),
+    ),
+  );
+
+  constructor() {
+    const { isOnline } = inject(Connection);
+    const isInView = pageIsInView();
+    const lastReceived = computed(
+      () => this.messages.items().find(({ senderId }) => senderId === this.id())?.id,
+    );
+    effect(() => {
+      if (lastReceived() && isInView() && isOnline()) {
+        untracked(() => this.#markRead(this.id()));
+      }
+    });
+  }
+
+  protected async edit(unsent: OutgoingMessage): Promise<void> {
+    this.composer()?.takeBack(unsent);
+    await this.#outbox.queue.remove(unsent.clientId);
+  }
+
+  /** If it fails, the badge stays until the next message or visit. */
+  #markRead(userId: string): void {
+    this.#chat
+      .client()
+      .then((client) => client.markRead(userId))
+      .catch(() => undefined);
+  }
+}

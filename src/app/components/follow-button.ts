@@ -1,0 +1,41 @@
+import { Component, computed, input, linkedSignal } from '@angular/core';
+import type { Foodie } from '#domain/api/people';
+
+/** Changes at once when tapped, and changes back if the server refuses. */
+@Component({
+  selector: 'app-follow-button',
+  template: `
+    <button
+      type="button"
+      class="button wide"
+      [class.outline]="isFollowed()"
+      [class.soft]="isCompact() && !isFollowed()"
+      [class.compact]="isCompact()"
+      (click)="toggle()"
+    >
+      {{ isFollowed() ? 'Following' : person().followsYou ? 'Follow back' : 'Follow' }}
+      <span class="visually-hidden">{{ person().displayName }}</span>
+    </button>
+  `,
+  styles: 'button { position: relative; }',
+})
+export class FollowButton {
+  readonly #saved = computed(() => this.person().isFollowed);
+  #isSaving = false;
+
+  readonly person = input.required<Foodie>();
+  /** Says whether it worked. */
+  readonly save = input.required<(userId: string, isFollowed: boolean) => Promise<boolean>>();
+  readonly isCompact = input(false);
+
+  protected readonly isFollowed = linkedSignal(this.#saved);
+
+  protected async toggle(): Promise<void> {
+    if (this.#isSaving) return;
+    const wanted = !this.isFollowed();
+    this.isFollowed.set(wanted);
+    this.#isSaving = true;
+    if (!(await this.save()(this.person().id, wanted))) this.isFollowed.set(!wanted);
+    this.#isSaving = false;
+  }
+}

@@ -1,0 +1,71 @@
+<app-page-header heading="Delete account" backTo="/settings" />
+<ion-content>
+  <app-pull-to-refresh [queries]="[check]" />
+  <div class="page">
+    <app-query-state [query]="check">
+      @let blockers = check.value()?.blockers ?? [];
+      @if (blockers.length) {
+        <section class="stack">
+          <h2>First, finish these</h2>
+          <div class="card divided">
+            @for (blocker of blockers; track $index) {
+              <a
+                appMenuRow
+                [routerLink]="router.parseUrl(blocker.link)"
+                [detail]="blocker.howToClear"
+              >
+                {{ blocker.what }}
+              </a>
+            }
+          </div>
+        </section>
+      }
+
+      @if (unpaid(); as amount) {
+        <section class="card padded stack">
+          <h2>{{ amount }} is still yours</h2>
+          <p>
+            Wait for it to be paid out, which needs a payout account in
+            <a [routerLink]="links.earnings">Earnings</a>, or give it up.
+          </p>
+          <label class="row">
+            <input
+              #agreed
+              type="checkbox"
+              [checked]="givesUpEarnings()"
+              (change)="givesUpEarnings.set(agreed.checked)"
+            />
+            Give up {{ amount }}
+          </label>
+        </section>
+      }
+
+      <section class="card padded stack">
+        <h2>What happens</h2>
+        <p>
+          Your profile, address, dishes, photos and messages are erased, and you’re signed out
+          everywhere.
+        </p>
+        <p>
+          Warm notes you wrote stay with their cooks, without your name. Records of payments are
+          kept.
+        </p>
+      </section>
+    </app-query-state>
+  </div>
+</ion-content>
+<ion-footer>
+  <div class="action-bar">
+    @if (failure(); as message) {
+      <p class="error" role="alert">{{ message }}</p>
+    }
+    <button
+      type="button"
+      class="button danger wide"
+      [disabled]="!canDelete()"
+      (click)="deleteAccount()"
+    >
+      Delete my account
+    </button>
+  </div>
+</ion-footer>

@@ -1,0 +1,48 @@
+<app-page-header heading="Edit profile" [backTo]="myProfile" />
+<ion-content>
+  <form id="edit-profile" class="page" novalidate (submit)="$event.preventDefault(); save()">
+    @if (draft.isRestored()) {
+      <p class="callout saffron row">
+        <span class="grow">These changes aren’t saved yet.</span>
+        <button type="button" class="button plain compact" (click)="draft.startOver()">
+          Discard
+        </button>
+      </p>
+    }
+    <app-photo-picker
+      label="Photo"
+      [isRound]="true"
+      [(urls)]="profile.photoUrls().value"
+      [(isBusy)]="isUploading"
+    />
+    <app-text-field
+      label="Name"
+      autocomplete="name"
+      hint="Neighbours see this on your dinners and notes."
+      [field]="profile.displayName"
+      [countTo]="limits.displayName.max"
+    />
+    <app-text-field
+      label="About you"
+      placeholder="What do you love to cook, or to eat?"
+      [field]="profile.bio"
+      [isMultiline]="true"
+      [countTo]="limits.bio.max"
+    />
+  </form>
+</ion-content>
+<ion-footer>
+  <div class="action-bar">
+    @if (failure(); as message) {
+      <p class="error" role="alert">{{ message }}</p>
+    }
+    <button
+      type="submit"
+      form="edit-profile"
+      class="button wide"
+      [disabled]="isUploading() || profile().submitting()"
+    >
+      Save
+    </button>
+  </div>
+</ion-footer>

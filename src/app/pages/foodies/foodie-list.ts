@@ -1,0 +1,32 @@
+import { Component, inject, input } from '@angular/core';
+import type { Foodie } from '#domain/api/people';
+import { FollowButton } from '../../components/follow-button';
+import { PersonRow } from '../../components/person-row';
+import { Follows } from '../../services/follows';
+import { Session } from '../../services/session';
+
+@Component({
+  selector: 'app-foodie-list',
+  imports: [FollowButton, PersonRow],
+  template: `
+    <ul class="card divided" [attr.aria-label]="label()">
+      @for (foodie of foodies(); track foodie.id) {
+        <li>
+          <app-person-row [person]="foodie" [detail]="foodie.areaLabel">
+            @if (foodie.id !== myId()) {
+              <app-follow-button [person]="foodie" [save]="follows.save" [isCompact]="true" />
+            }
+          </app-person-row>
+        </li>
+      }
+    </ul>
+  `,
+  styles: 'li { padding: 12px 14px; }',
+})
+export class FoodieList {
+  readonly label = input.required<string>();
+  readonly foodies = input.required<Foodie[]>();
+
+  protected readonly follows = inject(Follows);
+  protected readonly myId = inject(Session).userId;
+}

@@ -1,0 +1,66 @@
+<app-page-header heading="Foodies"><app-header-links /></app-page-header>
+<ion-content>
+  <app-pull-to-refresh [queries]="[found, circle(), nearby]" />
+  <div class="page">
+    <div class="search" role="search">
+      <ion-icon [icon]="icons.searchOutline" aria-hidden="true" />
+      <input
+        #name
+        class="input"
+        type="search"
+        enterkeyhint="search"
+        autocomplete="off"
+        aria-label="Search by name"
+        placeholder="Search by name"
+        [maxLength]="maxLength"
+        (input)="typed.set(name.value)"
+      />
+    </div>
+
+    @if (search()) {
+      <app-query-state [query]="found">
+        <app-foodie-list label="People found" [foodies]="found.items()" />
+        <app-empty-state
+          empty
+          role="status"
+          [icon]="icons.searchOutline"
+          heading="Nobody by that name"
+        >
+          <p>We found no “{{ search() }}”. Check the spelling, or try just a first name.</p>
+        </app-empty-state>
+      </app-query-state>
+    } @else {
+      @let isFollowing = segment() === 'following';
+      @let hasSuggestions = nearby.items().length > 0;
+      @let nobody = isFollowing ? 'You don’t follow anyone yet' : 'No followers yet';
+      @let advice =
+        isFollowing
+          ? 'Follow a cook and their dinners come first on Tonight.'
+          : 'Share a dinner or follow a neighbour, and people will find you.';
+      <app-segments label="People" [options]="segments" [(value)]="segment" />
+      <app-query-state [query]="circle()">
+        <app-foodie-list
+          [label]="isFollowing ? 'Following' : 'Followers'"
+          [foodies]="circle().items()"
+        />
+        <div empty>
+          @if (hasSuggestions) {
+            <p class="callout herb">{{ nobody }}. {{ advice }}</p>
+          } @else {
+            <app-empty-state [icon]="icons.peopleOutline" [heading]="nobody">
+              <p>{{ advice }}</p>
+            </app-empty-state>
+          }
+        </div>
+      </app-query-state>
+      @if (hasSuggestions) {
+        <section class="stack">
+          <h2>Cooks near you</h2>
+          <app-query-state [query]="nearby">
+            <app-foodie-list label="Cooks near you" [foodies]="nearby.items()" />
+          </app-query-state>
+        </section>
+      }
+    }
+  </div>
+</ion-content>

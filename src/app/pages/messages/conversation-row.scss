@@ -1,0 +1,47 @@
+a {
+  position: relative;
+  padding: 12px 14px;
+  outline-offset: -4px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.lines {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) fit-content(40%);
+  gap: 2px 10px;
+  align-items: center;
+}
+
+strong,
+.preview {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+strong {
+  font-weight: 600;
+}
+
+.preview {
+  color: var(--muted);
+  font-size: 0.9375rem;
+
+  &:last-child {
+    grid-column: span 2;
+  }
+
+  .unread & {
+    color: var(--ink);
+    font-weight: 600;
+  }
+}
+
+.count {
+  justify-self: end;
+  min-width: 1.7em;
+  border-radius: 1em;
+  font-size: 0.8125rem;
+  line-height: 1.7;
+}

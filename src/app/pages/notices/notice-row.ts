@@ -1,0 +1,83 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import {
+  chatbubbleOutline,
+  close,
+  heart,
+  notificationsOutline,
+  peopleOutline,
+  restaurantOutline,
+  ticketOutline,
+  timeOutline,
+  walletOutline,
+  warningOutline,
+} from 'ionicons/icons';
+import type { Notice } from '#domain/api/notices';
+import type { NoticeKind } from '#domain/notices';
+import { TimeOrDayPipe } from '../../common/time-or-day.pipe';
+
+const LOOKS: Record<NoticeKind, { icon: string; tone: string }> = {
+  reservation: { icon: ticketOutline, tone: 'herb' },
+  cancellation: { icon: close, tone: 'danger' },
+  reminder: { icon: timeOutline, tone: 'saffron' },
+  note: { icon: heart, tone: 'terracotta' },
+  message: { icon: chatbubbleOutline, tone: 'terracotta' },
+  follower: { icon: peopleOutline, tone: 'herb' },
+  new_dinner: { icon: restaurantOutline, tone: 'terracotta' },
+  allergen: { icon: warningOutline, tone: 'danger' },
+  money: { icon: walletOutline, tone: 'herb' },
+  account: { icon: notificationsOutline, tone: 'saffron' },
+};
+
+@Component({
+  selector: 'app-notice-row',
+  imports: [IonIcon, RouterLink, TimeOrDayPipe],
+  template: `
+    <a class="row pressable" [routerLink]="target()">
+      <span class="tag mark" [class]="look().tone">
+        <ion-icon [icon]="look().icon" aria-hidden="true" />
+      </span>
+      <span class="grow stack">
+        <strong>{{ notice().title }}</strong>
+        <span class="small">{{ notice().body }}</span>
+        <span class="wrap small muted">
+          {{ notice().createdAt | timeOrDay: now() }}
+          @if (isNew()) {
+            <span class="tag terracotta">New</span>
+          }
+        </span>
+      </span>
+    </a>
+  `,
+  styles: `
+    a {
+      --gap: 2px;
+
+      align-items: start;
+      padding: 14px;
+      outline-offset: -4px;
+      color: inherit;
+      text-decoration: none;
+    }
+    strong {
+      font-weight: 600;
+    }
+    .mark {
+      padding: 11px;
+      border-radius: 50%;
+      font-size: 22px;
+    }
+  `,
+})
+export class NoticeRow {
+  readonly #router = inject(Router);
+
+  readonly notice = input.required<Notice>();
+  readonly isNew = input.required<boolean>();
+  readonly now = input.required<Date>();
+
+  protected readonly look = computed(() => LOOKS[this.notice().kind]);
+  /** Given as a string, a link's query would be taken for part of its path. */
+  protected readonly target = computed(() => this.#router.parseUrl(this.notice().link));
+}

@@ -1,0 +1,61 @@
+@let person = profile.value();
+<app-page-header [heading]="isMine() ? 'Your profile' : 'Profile'" backTo="/tabs/foodies">
+  @if (person && !isMine()) {
+    <button
+      type="button"
+      class="icon-button"
+      aria-label="Report or block"
+      (click)="openMenu(person)"
+    >
+      <ion-icon [icon]="moreIcon" aria-hidden="true" />
+    </button>
+  }
+</app-page-header>
+<ion-content>
+  <app-pull-to-refresh [queries]="queries()" />
+  <div class="page">
+    <app-query-state [query]="profile" skeleton="cards">
+      @if (person) {
+        <div class="stack" style="--gap: 24px">
+          <app-profile-card [profile]="person">
+            @if (!isMine()) {
+              <div class="actions wrap">
+                <app-follow-button [person]="person" [save]="follows.save" />
+                <a class="button soft" [routerLink]="links.thread(person.id)">Message</a>
+              </div>
+            }
+          </app-profile-card>
+
+          @if (isMine()) {
+            <nav class="card divided" aria-label="Your account">
+              <a appMenuRow routerLink="/settings/profile">Edit profile</a>
+              <a appMenuRow [routerLink]="links.earnings">Earnings</a>
+              <a appMenuRow routerLink="/settings">Settings</a>
+            </nav>
+          }
+
+          @if (tonight.items().length) {
+            <section class="stack">
+              <h2>Cooking tonight</h2>
+              <app-dinner-list [dinners]="tonight.items()" />
+            </section>
+          }
+
+          @if (shared.items().length) {
+            <section class="stack">
+              <h2>Dinners you’ve shared</h2>
+              <app-dinner-list [dinners]="shared.items().slice(0, sharedLimit())" />
+              @if (shared.items().length > sharedLimit() || shared.hasMore()) {
+                <button type="button" class="button plain" (click)="showMoreShared()">
+                  Show more
+                </button>
+              }
+            </section>
+          }
+
+          <app-kitchen [cookId]="id()" />
+        </div>
+      }
+    </app-query-state>
+  </div>
+</ion-content>

@@ -1,0 +1,23 @@
+import { Component, computed, inject } from '@angular/core';
+import { MenuRow } from '../../components/menu-row';
+import { ServerConfig } from '../../services/server-config';
+
+/** How to reach the operator, their terms, and credit for what the app bundles. */
+@Component({
+  selector: 'app-about',
+  imports: [MenuRow],
+  host: { class: 'stack' },
+  templateUrl: './about.html',
+  styles: '.card:empty { display: none; }',
+})
+export class About {
+  readonly #config = inject(ServerConfig).value;
+
+  protected readonly operator = computed(() => this.#config()?.operator);
+  /** The contact is free text: an e-mail address or a web page becomes a link. */
+  protected readonly contactLink = computed(() => {
+    const contact = this.operator()?.contact ?? '';
+    if (/^https?:\/\/\S+$/.test(contact)) return contact;
+    return /^[^\s@]+@[^\s@]+$/.test(contact) ? `mailto:${contact}` : undefined;
+  });
+}

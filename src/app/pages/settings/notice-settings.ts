@@ -1,0 +1,76 @@
+import { Component, computed, inject } from '@angular/core';
+import { IonToggle } from '@ionic/angular/ion-toggle';
+import { OPTIONAL_NOTICE_KINDS, type OptionalNoticeKind } from '#domain/notices';
+import { openPhoneSettings } from '../../services/phone-settings';
+import { Push } from '../../services/push';
+import { Preferences } from './preferences';
+
+const NAMES: Record<OptionalNoticeKind, string> = {
+  reservation: 'Reservations',
+  cancellation: 'Cancellations',
+  reminder: 'Pickup reminders',
+  note: 'Warm notes',
+  message: 'Messages',
+  follower: 'New followers',
+  new_dinner: 'Dinners from cooks you follow',
+};
+
+@Component({
+  selector: 'app-notice-settings',
+  imports: [IonToggle],
+  host: { class: 'stack' },
+  template: `
+    <h2>Notifications</h2>
+    @let permission = push.permission();
+    @if (permission && permission !== 'granted') {
+      <p class="callout saffron wrap">
+        <span>Notifications are off on this phone, so you’ll only hear of things in the app.</span>
+        @if (permission === 'denied') {
+          <button type="button" class="button outline compact" (click)="openPhoneSettings()">
+            Open Settings
+          </button>
+        } @else {
+          <button type="button" class="button outline compact" (click)="push.ask()">Turn on</button>
+        }
+      </p>
+    }
+    <div class="card divided">
+      @for (kind of kinds; track kind) {
+        <ion-toggle
+          justify="space-between"
+          [checked]="!muted().includes(kind)"
+          (ionChange)="set(kind, $event.detail.checked)"
+        >
+          {{ names[kind] }}
+        </ion-toggle>
+      }
+    </div>
+    <p class="small muted">You always hear about allergen corrections, money and your account.</p>
+  `,
+  styles: `
+    ion-toggle {
+      box-sizing: border-box;
+      min-height: 54px;
+      padding: 10px var(--gutter);
+      font-weight: 500;
+
+      &::part(label) {
+        white-space: normal;
+      }
+    }
+  `,
+})
+export class NoticeSettings {
+  readonly #preferences = inject(Preferences);
+
+  protected readonly kinds = OPTIONAL_NOTICE_KINDS;
+  protected readonly names = NAMES;
+  protected readonly openPhoneSettings = openPhoneSettings;
+  protected readonly push = inject(Push);
+  protected readonly muted = computed(() => this.#preferences.user()?.mutedNotices ?? []);
+
+  protected set(kind: OptionalNoticeKind, isOn: boolean): void {
+    const others = this.muted().filter((other) => other !== kind);
+    this.#preferences.change({ mutedNotices: isOn ? others : [...others, kind] });
+  }
+}

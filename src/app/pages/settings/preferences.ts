@@ -1,0 +1,32 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import type { User } from '#domain/api/me';
+import { Account } from '../../services/account';
+import { Dialogs } from '../../services/dialogs';
+import { Session } from '../../services/session';
+
+type Changes = Partial<Pick<User, 'radiusKm' | 'mutedNotices'>>;
+
+/** Settings that save as they are changed: shown at once, sent in order, and put back on failure. */
+@Injectable({ providedIn: 'root' })
+export class Preferences {
+  readonly #account = inject(Account);
+  readonly #dialogs = inject(Dialogs);
+  readonly #saved = inject(Session).user;
+  readonly #unsaved = signal<Changes>({});
+  #saving: Promise<unknown> = Promise.resolve();
+
+  readonly user = computed(() => {
+    const saved = this.#saved();
+    return saved && { ...saved, ...this.#unsaved() };
+  });
+
+  change(changes: Changes): void {
+    const wanted = { ...this.#unsaved(), ...changes };
+    this.#unsaved.set(wanted);
+    this.#saving = this.#saving.then(async () => {
+      if (this.#unsaved() !== wanted) return;
+      await this.#dialogs.attempt(() => this.#account.change(wanted));
+      if (this.#unsaved() === wanted) this.#unsaved.set({});
+    });
+  }
+}

@@ -1,0 +1,44 @@
+import { Component, inject, linkedSignal } from '@angular/core';
+import { RADIUS_KM } from '#domain/limits';
+import { Preferences } from './preferences';
+
+@Component({
+  selector: 'app-radius-setting',
+  template: `
+    <div class="row">
+      <label class="grow" for="settings-radius">Radius</label>
+      <span class="display" aria-hidden="true">{{ shown() }} km</span>
+    </div>
+    <input
+      #slider
+      id="settings-radius"
+      type="range"
+      [min]="limits.min"
+      [max]="limits.max"
+      [value]="shown()"
+      [attr.aria-valuetext]="shown() + ' km'"
+      (input)="shown.set(slider.valueAsNumber)"
+      (change)="preferences.change({ radiusKm: slider.valueAsNumber })"
+    />
+  `,
+  styles: `
+    :host {
+      display: block;
+      padding: 14px var(--gutter) 4px;
+      font-weight: 500;
+    }
+    input {
+      display: block;
+      width: 100%;
+      height: var(--target);
+      margin: 0;
+      accent-color: var(--terracotta);
+    }
+  `,
+})
+export class RadiusSetting {
+  protected readonly limits = RADIUS_KM;
+  protected readonly preferences = inject(Preferences);
+  /** Follows the thumb while it is dragged. */
+  protected readonly shown = linkedSignal(() => this.preferences.user()?.radiusKm);
+}

@@ -1,0 +1,46 @@
+.action-bar {
+  padding-top: 8px;
+}
+
+.entry {
+  display: flex;
+  gap: 6px;
+  align-items: end;
+
+  > .icon-button {
+    margin-inline-start: -10px;
+    color: var(--terracotta);
+  }
+
+  > .button {
+    flex: none;
+    font-size: min(0.9375rem, 20px);
+  }
+}
+
+[aria-disabled='true'] {
+  background: var(--sunken);
+  color: var(--muted);
+}
+
+textarea {
+  min-width: 0;
+  min-height: var(--target);
+  max-height: min(9rem, 25dvh);
+  padding-block: 10px;
+  border-radius: 22px;
+  background: var(--ground);
+  field-sizing: content;
+  resize: none;
+}
+
+.attached {
+  display: flex;
+
+  img {
+    width: 96px;
+    height: 72px;
+    border-radius: var(--radius-small);
+    object-fit: cover;
+  }
+}

@@ -1,0 +1,57 @@
+@let message = row();
+<div class="line">
+  <app-message-bubble
+    [class.with-photo]="message.photoUrl"
+    [author]="message.isOwn ? 'You' : otherName()"
+    [text]="message.text"
+    [isOwn]="message.isOwn"
+    [isWaiting]="!!message.unsent"
+  >
+    @if (message.photoUrl; as url) {
+      <button type="button" class="photo" (click)="enlarge(url)">
+        <app-private-photo [url]="url" />
+      </button>
+    }
+  </app-message-bubble>
+  @if (message.sent && !message.isOwn) {
+    <button
+      type="button"
+      class="icon-button"
+      aria-label="Report this message"
+      (click)="report(message.sent)"
+    >
+      <ion-icon [icon]="flagIcon" aria-hidden="true" />
+    </button>
+  }
+</div>
+
+@if (message.unsent; as unsent) {
+  @if (unsent.status === 'refused') {
+    <p class="note error">Not sent. {{ unsent.problem }}</p>
+    <div class="choices">
+      <button type="button" class="button plain compact" (click)="discard(unsent)">Delete</button>
+      @if (canEdit()) {
+        <button type="button" class="button plain compact" (click)="edit.emit(unsent)">Edit</button>
+      }
+      <button type="button" class="button plain compact" (click)="queue.retry(unsent.clientId)">
+        Try again
+      </button>
+    </div>
+  } @else if (!isOnline()) {
+    <p class="note waiting">Queued. It goes when you’re back online.</p>
+  } @else if (unsent.status === 'delayed') {
+    <p class="note waiting">Not sent yet. {{ unsent.problem }}</p>
+    <div class="choices">
+      <button type="button" class="button plain compact" (click)="discard(unsent)">Delete</button>
+      <button type="button" class="button plain compact" (click)="queue.retry(unsent.clientId)">
+        Try again
+      </button>
+    </div>
+  } @else {
+    <p class="note muted">{{ unsent.status === 'sending' ? 'Sending…' : 'Queued' }}</p>
+  }
+} @else if (message.sent && message.endsRun) {
+  <p class="note muted">
+    {{ message.isOwn ? 'Sent' : '' }} {{ message.sent.sentAt | when: 'time' }}
+  </p>
+}

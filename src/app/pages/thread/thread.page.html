@@ -1,0 +1,50 @@
+@let person = other();
+<app-page-header [heading]="person?.displayName ?? 'Conversation'" backTo="/messages">
+  @if (person) {
+    <a
+      class="icon-button"
+      [routerLink]="links.profile(person.id)"
+      [attr.aria-label]="name() + '’s profile'"
+    >
+      <app-avatar [person]="person" [size]="36" />
+    </a>
+  }
+</app-page-header>
+
+<app-thread-scroller #scroller role="main" [lastKey]="rows().at(-1)?.key">
+  @if (isGone()) {
+    <app-empty-state [icon]="emptyIcon" heading="This conversation is closed">
+      <p>This person isn’t available any more.</p>
+    </app-empty-state>
+  } @else if (messages.hasMore()) {
+    <app-load-more label="Earlier messages" [list]="messages" />
+  }
+  <div role="log">
+    @for (row of rows(); track row.key) {
+      <div>
+        @if (row.day) {
+          <p class="day muted">{{ row.day }}</p>
+        }
+        <app-message-row
+          [row]="row"
+          [otherName]="name()"
+          [canEdit]="!!person"
+          (edit)="edit($event)"
+        />
+      </div>
+    }
+  </div>
+  @if (!isGone()) {
+    <app-query-state [query]="firstPage">
+      @if (person && !rows().length) {
+        <app-empty-state [icon]="emptyIcon" [heading]="'Say hello to ' + name()">
+          <p>Ask about a dish, or say when you’re on your way.</p>
+        </app-empty-state>
+      }
+    </app-query-state>
+  }
+</app-thread-scroller>
+
+@if (person) {
+  <ion-footer><app-composer [to]="person" (queued)="scroller.scrollToEnd()" /></ion-footer>
+}
