@@ -1,6 +1,7 @@
 export const social = `
 create index users_by_name on users (search_name collate "C", id);
 create index users_by_name_part on users using gin (search_name gin_trgm_ops);
+create index users_by_name_character on users using gin (string_to_array(search_name, null));
 create index cooks_by_area on users using gist (area_pos) where cook_declared_at is not null;
 
 create table follows (

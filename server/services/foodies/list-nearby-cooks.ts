@@ -38,10 +38,12 @@ export async function listNearbyCooks(
       query.where(sql<boolean>`(${chord}, users.id) > (${last?.[0]}, ${last?.[1]})`),
     )
     .orderBy(chord)
-    .orderBy('users.id')
-    .limit(limit + 1)
+    // The index gives no order within a grid cell, so the whole of the last one is taken.
+    .fetch(limit + 1, 'with ties')
     .execute();
   // Tested here, or the index would be read to its end whenever few cooks are within the radius.
-  const rows = nearest.filter((row) => row.chord <= chordKm(radiusKm));
+  const rows = nearest
+    .filter((row) => row.chord <= chordKm(radiusKm))
+    .sort((one, other) => one.chord - other.chord || (one.id < other.id ? -1 : 1));
   return toPage(rows, limit, toFoodie, (row) => [row.chord, row.id]);
 }

@@ -14,6 +14,8 @@ type Match = 'start' | 'within';
 const position = z.tuple([z.enum(['start', 'within']), id]);
 
 const NAME = sql`users.search_name collate "C"`;
+/** The same order. Offered the index by name, the planner walks all of it for a rare character. */
+const NAME_UNINDEXED = sql`(users.search_name || '') collate "C"`;
 const LAST_CHARACTER = '\u{10FFFF}';
 const MAX_WORDS = 5;
 
@@ -22,13 +24,14 @@ export async function searchPeople(
   userId: string,
   { q, cursor, limit }: PageQuery & { q: string },
 ): Promise<Page<Foodie>> {
-  // Accents are ignored, so a search of nothing else is as empty as no search.
-  if (!/[^\p{Mark} ]/u.test(q)) return { items: [], nextCursor: null };
   const [from, lastId] = cursor ? decodeCursor(cursor, position) : ['start'];
-  const starts = sql<boolean>`(${NAME} >= ${searchable(q)}
-    and ${NAME} < ${searchable(q)} || ${LAST_CHARACTER})`;
-  const words = q.split(' ', MAX_WORDS).map(holdsWord);
-  const conditions = { start: starts, within: sql<boolean>`not ${starts} and ${allOf(words)}` };
+  // By itself first: as part of the search, it would be worked out again for every row.
+  const { text } = await ctx.db.selectNoFrom(searchable(q).as('text')).executeTakeFirstOrThrow();
+  const words = text.split(' ').filter(Boolean).slice(0, MAX_WORDS);
+  if (words.length === 0) return { items: [], nextCursor: null };
+  const starts = sql<boolean>`(${NAME} >= ${text} and ${NAME} < ${text + LAST_CHARACTER})`;
+  const within = sql<boolean>`not ${starts} and ${sql.join(words.map(holdsWord), sql` and `)}`;
+  const conditions = { start: starts, within };
 
   const rows: (Foodie & { match: Match })[] = [];
   for (const match of ['start', 'within'] as const) {
@@ -42,7 +45,7 @@ export async function searchPeople(
             ((select search_name from users last where last.id = ${lastId}), ${lastId})`,
         ),
       )
-      .orderBy(NAME)
+      .orderBy(match === 'within' && !words.some(hasTrigrams) ? NAME_UNINDEXED : NAME)
       .orderBy('users.id')
       .limit(limit + 1 - rows.length)
       .execute();
@@ -51,16 +54,17 @@ export async function searchPeople(
   return toPage(rows, limit, toFoodie, (row) => [row.match, row.id]);
 }
 
-/** One or two Latin letters must begin a word: they occur within too many names to mean anything. */
-function holdsWord(word: string): RawBuilder<boolean> {
-  const literal = sql`regexp_replace(${searchable(word)}, '([\\\\%_])', '\\\\\\1', 'g')`;
-  const within = (lead: string): RawBuilder<boolean> =>
-    sql`users.search_name like ${lead} || ${literal} || '%'`;
-  return /^\p{Script=Latin}{1,2}$/u.test(word)
-    ? sql`(${within('')} or ${within('% ')})`
-    : within('%');
+function hasTrigrams(word: string): boolean {
+  return /[a-z\d]{3}|^[a-z]+$/.test(word);
 }
 
-function allOf(conditions: RawBuilder<boolean>[]): RawBuilder<boolean> {
-  return sql`${sql.join(conditions, sql` and `)}`;
+function holdsWord(word: string): RawBuilder<boolean> {
+  const literal = word.replace(/[\\%_]/g, '\\$&');
+  const isLike = (pattern: string): RawBuilder<boolean> => sql`users.search_name like ${pattern}`;
+  // One or two letters must begin a word: they occur within too many names to mean anything.
+  if (/^[a-z]{1,2}$/.test(word)) return sql`(${isLike(`${word}%`)} or ${isLike(`% ${word}%`)})`;
+  if (hasTrigrams(word)) return isLike(`%${literal}%`);
+  // Trigrams may be no help with other scripts and with symbols, so an index of characters is.
+  return sql`(string_to_array(users.search_name, null) @> string_to_array(${word}, null)
+    and ${isLike(`%${literal}%`)})`;
 }

@@ -9,6 +9,8 @@ import {
 import { aPhotoUrl, idOfPhoto } from '../access/uploads.ts';
 import { startFakeFcm } from '../fakes/fcm.ts';
 import { startFakeTencent } from '../fakes/tencent.ts';
+import { diceFrom } from '../fuzz/dice.ts';
+import { mutate } from '../fuzz/junk.ts';
 import { aDiner, moveClock } from '../support/scenarios.ts';
 import { useServer } from '../support/test-server.ts';
 
@@ -223,6 +225,17 @@ describe('Tencent Cloud Chat', () => {
     expect((await ben.refusal('POST /reports', reportOf(old.id))).message).toMatch(
       /Report its sender/,
     );
+  });
+
+  test('a signed callback with junk in any field is answered, never failed', async () => {
+    const { ana, ben } = await twoPeople(server);
+    const { after } = await sendThroughTencent(ana, ben, { text: 'Hi' });
+    const dice = diceFrom(1);
+    for (let round = 0; round < 80; round++) {
+      const command = `C2C.Callback${dice.pick(['Before', 'After'])}SendMsg`;
+      const { body } = mutate(dice, { body: { ...after, MsgKey: `${round}` } });
+      expect((await tencent.callback(command, body)).status).toBe(200);
+    }
   });
 
   test('an outage is told to the sender, and the probe names a wrong setting', async () => {

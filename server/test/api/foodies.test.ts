@@ -1,23 +1,14 @@
 import { expect, test } from 'vitest';
 import { offsetKm, snapToGrid } from '#domain/geo';
 import { listenAs } from '../support/event-stream.ts';
+import { allPages } from '../support/pages.ts';
 import { aCook, aDiner, aListing, aPickup, aReservation, signIn } from '../support/scenarios.ts';
 import { useServer } from '../support/test-server.ts';
 
 const server = useServer();
 const namesOf = (items) => items.map((person) => person.displayName);
-
-/** Every item of a list, fetched two at a time. */
-async function allOf(client, name, query = {}) {
-  const items = [];
-  let cursor;
-  do {
-    const page = await client.call(name, { query: { ...query, limit: 2, cursor } });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}
+const allOf = (client, name, query = {}) =>
+  allPages(client, name, { query: { ...query, limit: 2 } });
 
 test('search ignores case and accents, takes symbols literally and puts starts first', async () => {
   const family = '👨‍👩‍👧‍👦';
