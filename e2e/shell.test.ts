@@ -1,5 +1,6 @@
-import { aDiner } from '../server/test/support/scenarios.ts';
+import { aCook, aDiner, aListing } from '../server/test/support/scenarios.ts';
 import { expectAccessible } from './support/accessibility.ts';
+import { firstLoad, watchFirstCard } from './support/first-load.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('the tabs lead to their screens, and Back closes a sheet without leaving', async ({
@@ -26,4 +27,12 @@ test('the banner shows when the network is up and the server is not', async ({
   await expect(page.getByRole('heading', { name: 'Tonight', level: 1 })).toBeVisible();
   await server.kill();
   await expect(page.getByText('You’re offline')).toBeVisible();
+});
+
+test('Tonight needs at most 175 kB of JavaScript', async ({ server, openAs }) => {
+  await aListing(await aCook(server));
+  const page = await openAs(await aDiner(server), '/', { prepare: watchFirstCard });
+  const { scriptBytes } = await firstLoad(page);
+  expect(scriptBytes).toBeGreaterThan(50_000);
+  expect(scriptBytes).toBeLessThanOrEqual(175_000);
 });

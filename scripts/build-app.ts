@@ -44,13 +44,18 @@ export async function buildWebApp(): Promise<void> {
   console.error('Building the app…');
   // On the web, `hasFirebase` matters only to the fake phones of the browser tests.
   buildApp({ hasFirebase: true });
-  const texts = globSync(join(WEB_APP_DIR, '**/*.{js,css,html,svg,json,webmanifest}'));
-  await Promise.all(texts.map(precompress));
+
+  await precompress(WEB_APP_DIR);
   await writeFile(stamp, fingerprint);
 }
 
-async function precompress(path: string): Promise<void> {
+async function precompressFile(path: string): Promise<void> {
   const bytes = await readFile(path);
   await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+}
+
+export async function precompress(folder: string): Promise<void> {
+  const texts = globSync('**/*.{js,css,html,svg,json,webmanifest}', { cwd: folder });
+  await Promise.all(texts.map((path) => precompressFile(join(folder, path))));
 }

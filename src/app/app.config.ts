@@ -6,7 +6,6 @@ import {
 } from '@angular/core';
 import { provideRouter, RouteReuseStrategy, withComponentInputBinding } from '@angular/router';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
-import { provideIonicAngular } from '@ionic/angular/provide';
 import { routes } from './app.routes';
 import { HAPTICS } from './interfaces/haptics';
 import { VIEWER } from './interfaces/viewer';
@@ -17,13 +16,14 @@ import { socialPorts } from './ports.social';
 import { Account } from './services/account';
 import { BadgeCounts } from './services/badge-counts';
 import { DeviceHaptics } from './services/device-haptics';
+import { provideIonic } from './services/provide-ionic';
 import { ServerConfig } from './services/server-config';
 import { Session } from './services/session';
 
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({
+    provideIonic({
       useSetInputAPI: true,
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
       focusManagerPriority: ['heading', 'content'],

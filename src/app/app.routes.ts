@@ -1,11 +1,14 @@
 import type { Routes } from '@angular/router';
+// Nearly every visit starts on these two, so they come in the first file; the rest load when opened.
+import TabsPage from './pages/tabs/tabs.page';
+import TonightPage from './pages/tonight/tonight.page';
 import { requireAccount, requireSignedOut, requireUnfinishedSetup } from './services/guards';
 
 const tabs: Routes = [
   {
     path: 'tonight',
     title: 'Tonight',
-    loadComponent: () => import('./pages/tonight/tonight.page'),
+    component: TonightPage,
   },
   {
     path: 'collection',
@@ -26,7 +29,7 @@ const tabs: Routes = [
 ];
 
 const signedInScreens: Routes = [
-  { path: 'tabs', loadComponent: () => import('./pages/tabs/tabs.page'), children: tabs },
+  { path: 'tabs', component: TabsPage, children: tabs },
   {
     path: 'dinners/:id',
     title: 'Dinner',

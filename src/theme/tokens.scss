@@ -35,7 +35,7 @@
   --terracotta-rgb: 176, 65, 29;
 
   --display-font: 'Young Serif', Georgia, serif;
-  --text-font: system-ui, -apple-system, Roboto, 'Segoe UI', sans-serif;
+  --text-font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, system-ui, sans-serif;
   --radius: 20px;
   --radius-small: 12px;
   --gutter: 16px;

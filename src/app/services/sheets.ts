@@ -1,4 +1,11 @@
-import { inject, Injectable, Injector, type InputSignal, type Type } from '@angular/core';
+import {
+  inject,
+  Injectable,
+  Injector,
+  type InputSignal,
+  runInInjectionContext,
+  type Type,
+} from '@angular/core';
 import { Dialogs } from './dialogs';
 
 type Inputs<Sheet> = {
@@ -37,9 +44,11 @@ export class Sheets {
 
   async #present<Result>(component: Type<unknown>, inputs: object): Promise<Result | undefined> {
     const { ModalController } = await import('@ionic/angular/modal-controller');
-    const modal = await this.#injector
-      .get(ModalController)
-      .create({ component, componentProps: inputs, cssClass: 'sheet' });
+    const modal = await runInInjectionContext(this.#injector, () => new ModalController()).create({
+      component,
+      componentProps: inputs,
+      cssClass: 'sheet',
+    });
     const depth = this.#open.length + 1;
     const closed = modal.onDidDismiss<Result>().then(async ({ data }) => {
       this.#open.splice(depth - 1, 1);
