@@ -24,7 +24,7 @@ import { Avatar } from './avatar';
   `,
   styles: `
     .row {
-      flex: 1 1 9rem;
+      flex: 1 1 auto;
       color: inherit;
       text-decoration: none;
     }

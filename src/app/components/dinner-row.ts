@@ -20,7 +20,8 @@ import { DishPhoto } from './dish-photo';
   styles: `
     :host {
       display: flex;
-      gap: 14px;
+      flex-wrap: wrap;
+      gap: 8px 14px;
       align-items: center;
       min-width: 0;
     }
@@ -32,6 +33,7 @@ import { DishPhoto } from './dish-photo';
       --weave: 8px;
     }
     .stack {
+      flex-basis: 8rem;
       gap: 3px;
       align-items: start;
     }

@@ -1,6 +1,5 @@
 @let amount = reservation().amountMinor | money: reservation().currency;
 <app-sheet-frame heading="Cancel this reservation?">
-  <app-dinner-row [dinner]="reservation().dinner" />
   @if (isFree()) {
     <div class="callout herb">
       <h3>Full refund</h3>
@@ -20,6 +19,7 @@
       </p>
     </div>
   }
+  <app-dinner-row [dinner]="reservation().dinner" />
   <div actions class="action-bar">
     @if (failure(); as message) {
       <p class="error" role="alert">{{ message }}</p>

@@ -2,12 +2,12 @@ import { Component, computed, effect, inject, input, signal } from '@angular/cor
 import { form, validateStandardSchema } from '@angular/forms/signals';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
-import { NavController } from '@ionic/angular/nav-controller';
 import { heart } from 'ionicons/icons';
 import { noteInput } from '#domain/api/notes';
 import { TEXT_LIMITS } from '#domain/limits';
 import { links } from '#domain/links';
 import { firstName } from '#domain/text';
+import { injectGoBack } from '../../common/go-back';
 import { noteAction } from '../../common/note-action';
 import { submitForm } from '../../common/submit-form';
 import { DinnerRow } from '../../components/dinner-row';
@@ -46,7 +46,7 @@ interface Typed {
 })
 export default class NoteEditorPage {
   readonly #api = inject(Api);
-  readonly #navigation = inject(NavController);
+  readonly #goBack = injectGoBack();
   readonly #dialogs = inject(Dialogs);
   readonly #config = inject(ServerConfig);
   readonly #typed = signal<Typed>({ text: '', hearts: null, photoUrl: null });
@@ -109,8 +109,7 @@ export default class NoteEditorPage {
       await this.#api.call(endpoint, { params: { id: this.id() }, body });
       await this.draft.clear();
       void this.#dialogs.toast(isNew ? `Sent to ${this.cookName()}. Thank you!` : 'Note saved');
-      if (await this.#navigation.pop()) return;
-      await this.#navigation.navigateBack(this.backTo(), { replaceUrl: true });
+      this.#goBack(this.backTo());
     });
     this.failure.set(failure);
   }

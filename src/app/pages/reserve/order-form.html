@@ -42,3 +42,6 @@
   <app-cancellation-terms [dinner]="dinner()" [now]="now()" />
 </div>
 <app-card-field />
+@if (checkout.problem(); as message) {
+  <p #problem class="callout danger" role="alert">{{ message }}</p>
+}

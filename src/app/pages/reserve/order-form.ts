@@ -1,4 +1,5 @@
 import {
+  afterRenderEffect,
   Component,
   computed,
   type ElementRef,
@@ -34,6 +35,9 @@ import { SlotPicker } from './slot-picker';
     .wrap > p {
       flex: 1 1 7rem;
     }
+    [role='alert'] {
+      scroll-margin: 20px;
+    }
     label.callout {
       align-items: center;
       font-weight: 600;
@@ -56,6 +60,7 @@ export class OrderForm {
   protected readonly checkout = inject(Checkout);
   protected readonly card = viewChild(CardField);
   protected readonly consent = viewChild<ElementRef<HTMLInputElement>>('consent');
+  protected readonly problem = viewChild<ElementRef<HTMLElement>>('problem');
   protected readonly listAllergens = listAllergens;
 
   protected readonly avoided = computed(() => this.#user()?.avoidAllergens ?? []);
@@ -85,6 +90,10 @@ export class OrderForm {
   });
 
   readonly isReady = computed(() => Boolean(this.card()?.form() && this.slot()));
+
+  constructor() {
+    afterRenderEffect(() => this.problem()?.nativeElement.scrollIntoView({ block: 'nearest' }));
+  }
 
   async submit(): Promise<void> {
     const card = this.card()?.form();

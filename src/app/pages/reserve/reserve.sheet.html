@@ -40,10 +40,7 @@
         Try again
       </button>
     } @else {
-      @if (checkout.problem(); as problem) {
-        <p class="callout danger" role="alert">{{ problem }}</p>
-      }
-      <p class="hold small muted" role="timer">
+      <p class="hold muted" role="timer">
         {{ isOnline() ? hold() : 'You’re offline. Reconnect to pay.' }}
       </p>
       <button

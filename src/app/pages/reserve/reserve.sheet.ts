@@ -51,6 +51,7 @@ import { OrderForm } from './order-form';
   templateUrl: './reserve.sheet.html',
   styles: `
     .hold {
+      font-size: min(0.875rem, 20px);
       font-variant-numeric: tabular-nums;
       text-align: center;
     }

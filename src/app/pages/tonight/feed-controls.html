@@ -33,5 +33,9 @@
       <option [value]="km" [selected]="km === area.radiusKm()">{{ km }} km</option>
     }
   </select>
-  <app-segments label="Whose dinners" [options]="audiences" [(value)]="feed.friendsOnly" />
+  <app-segments
+    label="Everyone nearby, or friends only"
+    [options]="audiences"
+    [(value)]="feed.friendsOnly"
+  />
 </div>

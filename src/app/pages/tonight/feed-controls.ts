@@ -25,7 +25,7 @@ export class FeedControls {
   protected readonly areaLabel = computed(() => this.#user()?.areaLabel);
   protected readonly icons = { add, listOutline, locationOutline, mapOutline };
   protected readonly audiences = [
-    { value: false, label: 'Everyone nearby' },
+    { value: false, label: 'Everyone' },
     { value: true, label: 'Friends only' },
   ];
 

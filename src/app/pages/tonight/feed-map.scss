@@ -3,7 +3,7 @@
   display: flex;
   flex: 1;
   flex-direction: column;
-  min-height: 320px;
+  min-height: 20rem;
 
   > app-query-state {
     flex: 1;

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+import { CARDS } from '../../server/test/support/scenarios.ts';
+import { replaceAirwallexSdk } from './airwallex-sdk.ts';
+
+/** A card element, with a good card typed in, that pays intents at the fake Airwallex. */
+export async function fakeCardElement(page: Page, airwallex) {
+  await page.exposeFunction('goodCard', () => CARDS.good);
+  await page.exposeFunction('confirmIntent', ({ intent_id, client_secret }, cardNumber) => {
+    const intent = airwallex.intents.get(intent_id);
+    if (intent?.client_secret !== client_secret) return 'unauthorized';
+    if (!intent.status.startsWith('REQUIRES')) return 'invalid_status_for_operation';
+    return airwallex.confirm(intent_id, cardNumber) === 'SUCCEEDED' ? undefined : 'risk_declined';
+  });
+  await replaceAirwallexSdk(page, () => {
+    let isReady = false;
+    return {
+      async init({ env, enabledElements }) {
+        isReady = env === 'demo' && enabledElements.includes('payments');
+      },
+      async createElement(type, { authFormContainer }) {
+        if (!isReady || type !== 'card') return undefined;
+        const input = document.createElement('input');
+        input.ariaLabel = 'Card number';
+        input.value = await window.goodCard();
+        return {
+          mount: (host) => host.append(input),
+          destroy: () => input.remove(),
+          async confirm(request) {
+            const code = document.getElementById(authFormContainer)
+              ? await window.confirmIntent(request, input.value)
+              : 'no_container';
+            if (code) throw { code, message: `Refused: ${code}` };
+            return { status: 'SUCCEEDED' };
+          },
+        };
+      },
+    };
+  });
+}

@@ -1,0 +1,58 @@
+import { aCook, aDiner, aListing, aPickup, moveClock } from '../server/test/support/scenarios.ts';
+import { expectAccessible } from './support/accessibility.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const NOTE = 'Thank you, it tasted of home. <b>Truly</b> '.padEnd(120, 'm');
+const FAMILY = '👨‍👩‍👧‍👦';
+
+test('check 7: one warm note reaches the cook, a second is refused, and editing lasts a day', async ({
+  server,
+  openAs,
+}) => {
+  const cook = await aCook(server);
+  const diner = await aDiner(server);
+  const { id } = await aPickup(cook, diner, await aListing(cook));
+  const second = await openAs(diner, `/reservations/${id}/note`);
+  await second.getByLabel('Your note').fill('And one more thing');
+
+  const page = await openAs(diner, '/tabs/reservations');
+  const text = page.getByRole('textbox', { name: 'Your note' });
+  await expect(page.getByText('Picked up')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Leave a warm note' }).tap();
+  await text.fill(NOTE);
+  await page.getByRole('radio', { name: '5 hearts' }).check();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('hearts\\":5');
+  await page.reload();
+  await expect(text).toHaveValue(NOTE);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Send note' }).tap();
+  await expect(page.getByRole('link', { name: 'Edit your note' })).toBeVisible();
+
+  await second.getByRole('button', { name: 'Send note' }).tap();
+  await expect(second.getByText("You've already left a note for this dinner.")).toBeVisible();
+  await expect(second.getByLabel('Your note')).toHaveValue('And one more thing');
+  await second.goto(`/people/${cook.id}`);
+  await expect(second.getByText(NOTE)).toBeVisible();
+  await expect(second.getByRole('img', { name: '5 of 5 hearts' })).toBeVisible();
+
+  const kitchen = await openAs(cook, '/tabs/reservations');
+  await kitchen.getByRole('button', { name: 'Notes 1' }).tap();
+  await expect(kitchen.getByText(NOTE)).toBeVisible();
+  await expect(kitchen.getByRole('button', { name: 'Notes', exact: true })).toBeVisible();
+  await expect(kitchen.getByRole('button', { name: 'Report this note' })).toBeVisible();
+
+  await page.getByRole('link', { name: 'Edit your note' }).tap();
+  await expect(text).toHaveValue(NOTE);
+  await text.fill(FAMILY.repeat(501));
+  await page.getByRole('button', { name: 'Save note' }).tap();
+  await expect(page.getByText('Use at most 500 characters.')).toBeVisible();
+  await text.fill(FAMILY.repeat(500));
+  await page.getByRole('button', { name: 'Save note' }).tap();
+  await expect(page.getByRole('article')).toContainText(FAMILY.repeat(500));
+
+  await moveClock(server, '2027-01-13T15:30:00Z');
+  await expect(page.getByRole('link', { name: 'Edit your note' })).toHaveCount(0);
+});
