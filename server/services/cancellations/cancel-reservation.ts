@@ -3,7 +3,7 @@ import { isLiveReservation } from '#domain/reservation-machine';
 import type { Context } from '../../common/context.ts';
 import { AppError } from '../../common/errors.ts';
 import { tryBriefly } from '../earnings/provider-calls.ts';
-import { lockAuthor } from '../listings/lock-author.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import { refundNow, syncReservation } from '../payments/check-payment.ts';
 import { advance } from '../reservations/advance.ts';
 import { lockReservation, requireRole, roleIn } from '../reservations/lock.ts';
@@ -19,7 +19,7 @@ export async function cancelReservation(
 ): Promise<Reservation> {
   const role = await roleIn(ctx.db, id, userId);
   await ctx.db.transaction().execute(async (trx) => {
-    if (role === 'diner') await lockAuthor(trx, userId);
+    if (role === 'diner') await lockCaller(trx, userId);
     const reservation = await lockReservation(trx, id);
     if (reservation.endReason) return;
     if (!isLiveReservation(reservation.status)) {

@@ -3,8 +3,8 @@ import type { Earnings } from '#domain/api/earnings';
 import { links } from '#domain/links';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
-import { AppError } from '../../common/errors.ts';
 import { notify } from '../notices/notify.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import { getEarnings } from './get-earnings.ts';
 import { orUnavailable } from './provider-calls.ts';
 
@@ -18,14 +18,7 @@ export async function setPayoutAccount(
   const account = { beneficiaryId: id, label, currency, isPaused: false };
   const now = ctx.clock.now();
   await ctx.db.transaction().execute(async (trx) => {
-    // The lock keeps this from landing just after the account's deletion.
-    await trx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => new AppError('unauthenticated'));
+    await lockCaller(trx, userId);
     await trx
       .insertInto('payoutAccounts')
       .values({ userId, ...account, nextPayoutAt: now })

@@ -7,7 +7,7 @@ import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import type { Trx } from '../../db/schema.ts';
 import { adjustPortions } from '../listings/adjust-portions.ts';
-import { lockAuthor } from '../listings/lock-author.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import { advance } from './advance.ts';
 import { priceOf, resizeHold } from './change-hold.ts';
 import { checkMayReserve } from './check-may-reserve.ts';
@@ -23,7 +23,7 @@ interface Wish {
 export async function reserve(ctx: Context, dinerId: string, wish: Wish): Promise<Reservation> {
   const id = await ctx.db.transaction().execute(async (trx) => {
     // One diner's requests take turns, with each other and with a block or a suspension.
-    await lockAuthor(trx, dinerId);
+    await lockCaller(trx, dinerId);
     const { hold } = await checkMayReserve(trx, dinerId, wish.listingId, ctx.clock.now());
     const keptId = hold && (await keepOrEnd(ctx, trx, hold, wish));
     return keptId ?? insertHold(ctx, trx, dinerId, wish);
