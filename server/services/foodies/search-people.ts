@@ -59,12 +59,11 @@ function hasTrigrams(word: string): boolean {
 }
 
 function holdsWord(word: string): RawBuilder<boolean> {
-  const literal = word.replace(/[\\%_]/g, '\\$&');
   const isLike = (pattern: string): RawBuilder<boolean> => sql`users.search_name like ${pattern}`;
   // One or two letters must begin a word: they occur within too many names to mean anything.
   if (/^[a-z]{1,2}$/.test(word)) return sql`(${isLike(`${word}%`)} or ${isLike(`% ${word}%`)})`;
-  if (hasTrigrams(word)) return isLike(`%${literal}%`);
+  if (hasTrigrams(word)) return isLike(`%${word.replace(/[\\%_]/g, '\\$&')}%`);
   // Trigrams may be no help with other scripts and with symbols, so an index of characters is.
   return sql`(string_to_array(users.search_name, null) @> string_to_array(${word}, null)
-    and ${isLike(`%${literal}%`)})`;
+    and strpos(users.search_name, ${word}) > 0)`;
 }
