@@ -1,7 +1,5 @@
-import { before, DAY, MINUTE } from '#domain/time';
+import { MINUTE } from '#domain/time';
 import type { Sweep } from '../../common/context.ts';
-
-const READ_NOTICES_LAST = 90 * DAY;
 
 export const deleteExpiredRows: Sweep = {
   name: 'delete-expired-rows',
@@ -12,10 +10,5 @@ export const deleteExpiredRows: Sweep = {
       await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
     }
     await db.deleteFrom('rateLimits').where('resetsAt', '<=', now).execute();
-    await db
-      .deleteFrom('notices')
-      .where('createdAt', '<', before(now, READ_NOTICES_LAST))
-      .where('readAt', 'is not', null)
-      .execute();
   },
 };

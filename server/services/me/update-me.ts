@@ -2,6 +2,7 @@ import type { User, UserChanges } from '#domain/api/me';
 import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import { syncChatAccount } from '../chat/sync-accounts.ts';
+import { lockCaller } from '../people/lock-users.ts';
 import { searchable } from '../people/searchable.ts';
 import { requireOwnPhotos } from '../photos/require-own-photos.ts';
 import { getMe } from './get-me.ts';
@@ -9,6 +10,7 @@ import { getMe } from './get-me.ts';
 export function updateMe(ctx: Context, userId: string, changes: UserChanges): Promise<User> {
   const { cookDeclaration, ...columns } = changes;
   return ctx.db.transaction().execute(async (trx) => {
+    await lockCaller(trx, userId);
     await requireOwnPhotos(trx, [changes.photoUrl], { ownerId: userId, field: 'photoUrl' });
     if (Object.keys(changes).length > 0) {
       await trx

@@ -25,7 +25,7 @@ export async function startSeaweedFs() {
     'ip.bind': '127.0.0.1',
     'master.telemetry': false,
     'master.peers': 'none',
-    'master.volumeSizeLimitMB': 16,
+    'master.volumeSizeLimitMB': 1024,
     'volume.max': 20,
     'volume.minFreeSpace': '10MiB',
     'filer.localSocket': join(folder, 'filer.sock'),
@@ -40,12 +40,17 @@ export async function startSeaweedFs() {
     options[`${part}.port.grpc`] = await freePort();
   }
   const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
-  const child = spawn(weed, ['server', ...flags], { cwd: folder, stdio: 'ignore' });
+  // One volume is plenty; by default it makes seven.
+  const env = { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
+  const child = spawn(weed, ['server', ...flags], { cwd: folder, env, stdio: 'ignore' });
   const exited = once(child, 'exit');
   async function stop() {
     child.kill('SIGKILL');
     await exited;
     await rm(folder, { recursive: true, force: true });
+    for (const part of PARTS) {
+      await rm(`/tmp/seaweedfs-${part}-grpc-${options[`${part}.port.grpc`]}.sock`, { force: true });
+    }
   }
 
   const bucketUrl = `http://127.0.0.1:${options['s3.port']}/photos`;
@@ -64,6 +69,8 @@ export async function startSeaweedFs() {
     await put(bucketUrl);
     await sleep(200);
   }
+  // Once it has a volume, it holds further writes until it has been up for about 15 seconds.
+  await put(`${bucketUrl}/ready`, 'yes');
   return {
     settings: {
       S3_BUCKET_URL: bucketUrl,
