@@ -1,8 +1,6 @@
 import { Component, computed, inject, input, linkedSignal, signal, viewChild } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
-import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { NavController } from '@ionic/angular/nav-controller';
 import { type Allergen, newAllergens } from '#domain/allergens';
 import { dishInput, type OwnDish } from '#domain/api/dishes';
 import { DISH_TAGS, type DishTag } from '#domain/dishes';
@@ -10,6 +8,7 @@ import { ERRORS } from '#domain/errors';
 import { MAX_DISH_PHOTOS, TEXT_LIMITS } from '#domain/limits';
 import { listAllergens } from '../../common/allergen-names';
 import { DISH_TAG_CHOICES } from '../../common/dish-tags';
+import { injectGoBack } from '../../common/go-back';
 import { submitForm } from '../../common/submit-form';
 import { AllergenPicker } from '../../components/allergen-picker';
 import { DraftNotice } from '../../components/draft-notice';
@@ -41,8 +40,7 @@ import { dishForm, type DishModel, toModel } from './dish-form';
 export default class DishEditorPage {
   readonly #api = inject(Api);
   readonly #dialogs = inject(Dialogs);
-  readonly #navigation = inject(NavController);
-  readonly #outlet = inject(IonRouterOutlet);
+  readonly #goBack = injectGoBack();
   private readonly allergenPicker = viewChild(AllergenPicker);
 
   /** Absent for a new dish. */
@@ -131,7 +129,6 @@ export default class DishEditorPage {
   async #leave(): Promise<void> {
     this.hasLeft.set(true);
     await this.draft.clear();
-    if (this.#outlet.canGoBack()) this.#navigation.back();
-    else await this.#navigation.navigateBack('/tabs/collection', { replaceUrl: true });
+    this.#goBack('/tabs/collection');
   }
 }
