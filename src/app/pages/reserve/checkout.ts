@@ -109,7 +109,7 @@ export class Checkout {
   async #liveHold(): Promise<Reservation | undefined> {
     const last = this.#reservation();
     if (!last || timeLeft(last, this.#config.exactNow()) > 0) return last;
-    await this.#check(last.id);
+    if (this.isHeld()) await this.#check(last.id);
     return this.isPaid() ? undefined : this.#hold();
   }
 
