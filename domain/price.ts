@@ -26,18 +26,38 @@ export function priceProblem(priceMinor: number, currency: string): string | und
 
 export type ParsedPrice = { minor: number } | { problem: string };
 
+/** A sign or code such as `£`, `US$`, `kr.` or `zł`. Not `¢`, `p` or `k`, which change the number. */
+const SIGN = String.raw`(?!¢)\p{Sc}|\p{L}{2,4}\.?`;
+const CURRENCY_MARKS = new RegExp(
+  String.raw`^(?:\p{L}{0,2}\p{Sc}|R|${SIGN}) ?| ?(?:[円元원]|[.,]-|${SIGN})$`,
+  'gu',
+);
+/** Thousands marks that cannot be read as decimals: spaces, several marks, or ones before decimals. */
+const GROUPED =
+  /^\d{1,3}(?:[ ']\d{3})+(?:[.,]|$)|^\d{1,3}([.,])\d{3}(?:\1\d{3})*(?:\1\d{3}$|(?!\1)[.,])/;
+
+/** Plain digits, with at most one mark, from what was typed. */
+function bareNumber(typed: string): string {
+  const number = typed
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('٫', '.')
+    .trim()
+    .replace(CURRENCY_MARKS, '');
+  return number.replace(GROUPED, (groups) => groups.replace(/\D(?=\d)/g, ''));
+}
+
 /** Reads a price as people type it: `8`, `8.20`, `2,4`, `£8`, `1 200`. It never guesses. */
 export function parsePrice(typed: string, currency: string): ParsedPrice {
   const decimals = decimalsOf(currency);
-  const number = typed
-    .normalize('NFKC')
-    .replace(/\s/g, '')
-    .replace(/^(?:[a-z]{0,2}\p{Sc}|[a-z]{2,3}\.?)|(?:\p{Sc}|[a-z]{2,3}|円|[.,]-)$/giu, '');
+  const number = bareNumber(typed);
   const match = /^(\d{0,9})(?:([.,])(\d*))?$/.exec(number);
   const [, whole = '', mark = '', fraction = ''] = match ?? [];
   if (!whole && !fraction) return { problem: 'Type the price as a plain number.' };
-  if (whole && fraction.length === 3 && decimals !== 3) {
-    if (decimals === 0) return { minor: Number(whole + fraction) };
+  if (Number(whole) > 0 && fraction.length === 3 && decimals !== 3) {
+    // Where a dinner costs thousands, nobody means decimals.
+    const asThousands = toMinor(Number(whole + fraction), currency);
+    if (decimals === 0 || asThousands <= priceRange(currency).max) return { minor: asThousands };
     return {
       problem: `“${number}” is unclear: “${mark}” could mark thousands or decimals. Leave out the thousands mark, or use two decimals.`,
     };

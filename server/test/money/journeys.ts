@@ -24,12 +24,18 @@ export function createJourneys({ call }, airwallex, random) {
     return token ?? signIn();
   }
 
+  async function succeed(token, name, body) {
+    const reply = await call(token, name, { body });
+    if (reply.code) throw new Error(`${name} was refused: ${reply.message}`);
+    return reply;
+  }
+
   async function aCook() {
     const token = await signIn();
-    await call(token, 'PATCH /me', { body: { displayName: 'Carla', cookDeclaration: true } });
-    await call(token, 'PUT /me/address', { body: { line: ADDRESS_LINE, ...LEEDS } });
-    await call(token, 'PUT /earnings/account', { body: { details: bankDetails() } });
-    const dish = await call(token, 'POST /dishes', { body: { name: 'Dal', allergens: [] } });
+    await succeed(token, 'PATCH /me', { displayName: 'Carla', cookDeclaration: true });
+    await succeed(token, 'PUT /me/address', { line: ADDRESS_LINE, ...LEEDS });
+    await succeed(token, 'PUT /earnings/account', { details: bankDetails() });
+    const dish = await succeed(token, 'POST /dishes', { name: 'Dal', allergens: [] });
     return { token, dishId: dish.id };
   }
 
@@ -43,8 +49,7 @@ export function createJourneys({ call }, airwallex, random) {
       pricePerPortionMinor,
       ...window,
     };
-    const listing = await call(token, 'POST /listings', { body });
-    if (!listing.id) throw new Error(`A dinner was refused: ${listing.message}`);
+    const listing = await succeed(token, 'POST /listings', body);
     const dinner = { id: listing.id, cook: token };
     dinners.push(dinner);
     return dinner;
