@@ -50,6 +50,9 @@ ion-modal.sheet {
   --background: var(--ground);
   --border-radius: 28px 28px 0 0;
   --backdrop-opacity: 0.5;
+  // Ionic zeroes these inline, unaware that a tall sheet reaches the system bars.
+  --ion-safe-area-top: inherit !important;
+  --ion-safe-area-bottom: inherit !important;
 
   align-items: flex-end;
 

@@ -25,6 +25,9 @@ import { close } from 'ionicons/icons';
     .top {
       padding: 12px 8px 4px 20px;
     }
+    h2 {
+      font-size: min(1.3125rem, 28px);
+    }
     .content {
       display: grid;
       grid-template-columns: minmax(0, 1fr);
