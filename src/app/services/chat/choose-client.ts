@@ -10,8 +10,8 @@ export async function chooseChatClient(injector: Injector): Promise<ChatClient> 
   const [api, live] = [injector.get(Api), injector.get(LiveUpdates)];
   const { chat } = await injector.get(ServerConfig).fetch();
   if (chat.provider === 'built_in') return createBuiltInClient(api, live);
-  const [{ default: sdk }, { TencentClient }] = await Promise.all([
-    import('@tencentcloud/chat'),
+  const [{ sdk }, { TencentClient }] = await Promise.all([
+    import('./tencent-sdk'),
     import('./tencent-client'),
   ]);
   return new TencentClient(sdk, chat.sdkAppId, api, live);

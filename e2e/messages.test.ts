@@ -1,0 +1,221 @@
+import { aDiner } from '../server/test/support/scenarios.ts';
+import { expectAccessible } from './support/accessibility.ts';
+import { aPicture, bubbles, composer, say, write } from './support/chat-fixtures.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const THREAD_API = '**/api/conversations/*/messages';
+
+async function twoNeighbours(server) {
+  return [await aDiner(server, { name: 'Ana Silva' }), await aDiner(server, { name: 'Ben Okoro' })];
+}
+
+/** Oldest first. */
+async function received(reader, from) {
+  const params = { userId: from.id };
+  const { items } = await reader.call('GET /conversations/:userId/messages', { params });
+  return items.map(({ text, photoUrl }) => text ?? (photoUrl && 'a photo')).reverse();
+}
+
+async function attachPhoto(page) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add photo' }).tap();
+  await (
+    await chooser
+  ).setFiles({ name: 'dal.jpg', mimeType: 'image/jpeg', buffer: await aPicture() });
+  await expect(page.getByRole('img', { name: 'Photo to send' })).toBeVisible();
+}
+
+test('the outbox queues offline, survives a restart, and sends once and in order', async ({
+  server,
+  openAs,
+}) => {
+  const [ana, ben] = await twoNeighbours(server);
+  const page = await openAs(ana, `/messages/${ben.id}`);
+  await expect(page.getByRole('heading', { name: 'Say hello to Ben' })).toBeVisible();
+  await attachPhoto(page);
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Queue' }).tap();
+  await write(page, 'First', 'Queue');
+  await write(page, 'Second', 'Queue');
+  await expect(page.getByText('Queued. It goes when you’re back online.')).toHaveCount(3);
+  await composer(page).fill('Half a thought');
+  await expectAccessible(page);
+
+  await test.step('a restart with the server out of reach keeps them', async () => {
+    await page.route('**/api/**', (route) => route.abort());
+    await page.context().setOffline(false);
+    await page.reload();
+    await expect(bubbles(page)).toHaveText(['First', 'Second']);
+    await expect(composer(page)).toHaveValue('Half a thought');
+    await page.goto('/messages');
+    await expect(page.getByRole('link', { name: /Ben Okoro.*Queued.*You: Second/ })).toBeVisible();
+    expect(await received(ben, ana)).toEqual([]);
+  });
+
+  await test.step('they go from any screen, once although a reply is lost', async () => {
+    await page.goto('/tabs/foodies');
+    await page.unrouteAll();
+    await page.route(THREAD_API, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await expect
+      .poll(() => received(ben, ana), { timeout: 40_000 })
+      .toEqual(['a photo', 'First', 'Second']);
+  });
+
+  await test.step('the reader sees the private photo', async () => {
+    const reader = await openAs(ben, `/messages/${ana.id}`);
+    const photo = reader.getByRole('log').getByRole('img', { name: 'Photo' });
+    await expect(photo).toHaveJSProperty('naturalWidth', 640);
+    await photo.tap();
+    await expect(reader.getByRole('dialog', { name: 'Photo' })).toBeVisible();
+  });
+});
+
+test('an oversized, failed or refused message says why and is not lost', async ({
+  server,
+  openAs,
+}) => {
+  const [ana, ben] = await twoNeighbours(server);
+  const page = await openAs(ana, `/messages/${ben.id}`);
+  const answerWith = (status, code, message) =>
+    page.route(THREAD_API, (route) =>
+      route.request().method() === 'POST'
+        ? route.fulfill({ status, json: { code, message } })
+        : route.continue(),
+    );
+
+  await composer(page).fill('x'.repeat(2001));
+  await composer(page).press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Use at most 2000 characters.');
+  await expect(composer(page)).toHaveValue('x'.repeat(2001));
+
+  await answerWith(429, 'rate_limited', 'Too many requests.');
+  await write(page, 'Delayed');
+  await write(page, 'Behind it');
+  await expect(page.getByText('Not sent yet. Too many requests.')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await page.unrouteAll();
+  await expect
+    .poll(() => received(ben, ana), { timeout: 30_000 })
+    .toEqual(['Delayed', 'Behind it']);
+
+  await answerWith(400, 'invalid_input', 'Check what you entered.');
+  await write(page, 'Refused');
+  await expect(page.getByText('Not sent. Check what you entered.')).toBeVisible();
+  await expectAccessible(page);
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Edit' }).tap();
+  await expect(composer(page)).toHaveValue('Refused');
+
+  await page.context().setOffline(true);
+  await write(page, 'Are you there?', 'Queue');
+  await ben.call('PUT /blocks/:userId', { params: { userId: ana.id }, body: {} });
+  await page.context().setOffline(false);
+  await expect(page.getByRole('heading', { name: 'This conversation is closed' })).toBeVisible();
+  await expect(page.getByText("Not sent. This person isn't available.")).toBeVisible();
+  await expect(bubbles(page)).toHaveText(['Are you there?']);
+  await expect(composer(page)).toHaveCount(0);
+});
+
+test('a long thread holds still while older pages and new messages arrive', async ({
+  server,
+  openAs,
+}) => {
+  const [ana, ben] = await twoNeighbours(server);
+  for (let number = 1; number <= 70; number++) await say(ben, ana, `Message ${number}`);
+  const { promise: olderPageMayCome, resolve: letOlderPageCome } = Promise.withResolvers();
+  const prepare = (page) =>
+    page.route(/messages\?cursor=/, (route) => olderPageMayCome.then(() => route.continue()));
+  const page = await openAs(ana, `/messages/${ben.id}`, { prepare });
+  const message = (number) => page.getByText(`Message ${number}`, { exact: true });
+  const heightOf = async (number) => Math.round((await message(number).boundingBox()).y);
+
+  await expect(message(70)).toBeInViewport();
+  await message(41).scrollIntoViewIfNeeded();
+  const before = await heightOf(42);
+  letOlderPageCome();
+  await expect(message(11)).toBeAttached();
+  expect(await heightOf(42)).toBe(before);
+
+  await say(ben, ana, 'Message 71');
+  await expect(page.getByRole('button', { name: 'New messages' })).toBeVisible();
+  expect(Math.abs((await heightOf(42)) - before)).toBeLessThanOrEqual(1);
+  await expect(message(11)).toBeAttached();
+  await page.getByRole('button', { name: 'New messages' }).tap();
+  await expect(message(71)).toBeInViewport();
+
+  await test.step('with 48 px system bars and the keyboard up, everything stays visible', async () => {
+    const device = await page.context().newCDPSession(page);
+    await device.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 48, bottom: 48 } });
+    await composer(page).fill('On my way');
+    await page.setViewportSize({ width: 390, height: 480 });
+    const parts = [
+      page.getByRole('button', { name: 'Back' }),
+      message(71),
+      composer(page),
+      page.getByRole('button', { name: 'Send' }),
+    ];
+    for (const part of parts) {
+      await expect(part).toBeInViewport({ ratio: 1 });
+      const { y, height } = await part.boundingBox();
+      expect(y).toBeGreaterThanOrEqual(48);
+      expect(y + height).toBeLessThanOrEqual(480 - 48);
+    }
+    await page.getByRole('button', { name: 'Send' }).tap();
+    await expect(page.getByText('On my way')).toBeInViewport();
+    await expect(composer(page)).toBeFocused();
+  });
+
+  await test.step('a message that arrives behind another screen stays unread', async () => {
+    await page.getByRole('link', { name: 'Ben’s profile' }).tap();
+    await expect(page.getByRole('button', { name: 'Follow' })).toBeVisible();
+    await Promise.all([page.waitForResponse(THREAD_API), say(ben, ana, 'Message 72')]);
+    const unread = async () => (await ana.call('GET /badges')).unreadMessages;
+    expect(await unread()).toBe(1);
+    await page.goBack();
+    await expect(message(72)).toBeInViewport();
+    await expect.poll(unread).toBe(0);
+  });
+});
+
+test('reading, replying and reporting work by keyboard alone, and text stays text', async ({
+  server,
+  openAs,
+}) => {
+  const markup = '<img src=x onerror=alert(1)>';
+  const [ana, ben] = [await aDiner(server), await aDiner(server, { name: markup })];
+  const page = await openAs(ana, '/messages', { isMobile: false, hasTouch: false });
+  async function tabTo(control) {
+    await expect(control).toBeVisible();
+    for (let presses = 0; presses < 20; presses++) {
+      if (await control.evaluate((element) => element === document.activeElement)) return;
+      await page.keyboard.press('Tab');
+    }
+    throw new Error('Tab never reached the control.');
+  }
+  async function activate(control) {
+    await tabTo(control);
+    await page.keyboard.press('Enter');
+  }
+
+  await expect(page.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
+  await expectAccessible(page);
+  await say(ben, ana, markup);
+  await activate(page.getByRole('link', { name: markup }));
+  await expect(page.getByRole('heading', { name: markup })).toBeVisible();
+  await tabTo(composer(page));
+  await page.keyboard.type('Two');
+  await page.keyboard.press('Shift+Enter');
+  await page.keyboard.type('lines\nAnd one more\n');
+  await expect(bubbles(page)).toHaveText([markup, 'Two lines', 'And one more']);
+  await expect.poll(() => received(ben, ana)).toEqual([markup, 'Two\nlines', 'And one more']);
+  await expect(page.locator('img[src=x]')).toHaveCount(0);
+
+  await activate(page.getByRole('button', { name: 'Report this message' }));
+  await activate(page.getByRole('button', { name: 'Send report' }));
+  await expect(page.getByText('Fill this in.')).toBeVisible();
+  await expectAccessible(page);
+  await activate(page.getByRole('button', { name: 'Harassment' }));
+  await activate(page.getByRole('button', { name: 'Send report' }));
+  await expect(page.getByText('We’ll look into it.')).toBeVisible();
+});

@@ -1,0 +1,106 @@
+import { aCook, aDiner, aListing, aPickup } from '../server/test/support/scenarios.ts';
+import { expectAccessible } from './support/accessibility.ts';
+import { expect, test } from './support/fixtures.ts';
+import { confirmPickupAddress } from './support/places.ts';
+
+test.use({
+  settings: {
+    OPERATOR_CONTACT: 'help@dinners.example',
+    TERMS_URL: 'https://dinners.example/terms',
+    PRIVACY_URL: 'https://dinners.example/privacy',
+  },
+});
+
+const keptForAccounts = (page) =>
+  page.evaluate(() => Object.keys(localStorage).filter((key) => /account\/|token|user/.test(key)));
+
+test('editing the profile, changing each setting, and signing out', async ({ server, openAs }) => {
+  const dana = await aDiner(server);
+  const me = () => dana.call('GET /me');
+  const page = await openAs(dana, '/tabs/foodies');
+  await page.getByRole('link', { name: 'Your profile' }).tap();
+
+  await test.step('the profile', async () => {
+    await page.getByRole('link', { name: 'Edit profile' }).tap();
+    const name = page.getByRole('textbox', { name: 'Name' });
+    await name.fill('D');
+    await page.getByLabel('About you').fill('Soup, mostly.');
+    await page.getByRole('button', { name: 'Save' }).tap();
+    await expect(page.getByText('Use at least 2 characters.')).toBeVisible();
+    await expectAccessible(page);
+    await name.fill('Dana Dumpling');
+    await page.getByRole('button', { name: 'Save' }).tap();
+    await expect(page.getByRole('heading', { name: 'Dana Dumpling' })).toBeVisible();
+    await expect(page.getByText('Soup, mostly.')).toBeVisible();
+  });
+
+  await test.step('the settings', async () => {
+    await page.getByRole('link', { name: 'Settings' }).tap();
+    await page.getByRole('slider', { name: 'Radius' }).fill('12');
+    await page.getByRole('switch', { name: 'New followers' }).tap();
+    await page.getByRole('switch', { name: 'Warm notes' }).tap();
+    await page.getByRole('button', { name: 'Allergens to avoid' }).tap();
+    await page.getByRole('checkbox', { name: 'Sesame' }).check();
+    await page.getByRole('button', { name: 'Save' }).tap();
+    await expect(page.getByRole('button', { name: 'Allergens to avoid Sesame' })).toBeVisible();
+    await page.getByRole('button', { name: 'Pickup address Not set' }).tap();
+    await confirmPickupAddress(page);
+    await expect(page.getByRole('button', { name: 'Pickup address 12 Elm St' })).toBeVisible();
+    expect(await me()).toMatchObject({
+      radiusKm: 12,
+      mutedNotices: ['follower', 'note'],
+      avoidAllergens: ['sesame'],
+    });
+    await expect(page.getByRole('link', { name: 'Contact us' })).toHaveAttribute(
+      'href',
+      'mailto:help@dinners.example',
+    );
+    await expect(page.getByRole('link', { name: 'Terms' })).toHaveAttribute('href', /terms$/);
+    await expect(page.getByRole('link', { name: 'GeoNames' })).toBeVisible();
+    await expectAccessible(page);
+  });
+
+  await test.step('a change that fails says so and goes back', async () => {
+    const json = { code: 'unavailable', message: 'Try again in a moment.' };
+    await page.route('**/api/me', (route) => route.fulfill({ status: 503, json }));
+    await page.getByRole('switch', { name: 'Messages' }).tap();
+    await expect(page.getByText(json.message)).toBeVisible();
+    await expect(page.getByRole('switch', { name: 'Messages' })).toBeChecked();
+    await page.unrouteAll();
+  });
+
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
+  await expect(page).toHaveURL('/welcome');
+  expect(await keptForAccounts(page)).toEqual([]);
+  expect(await dana.refusal('GET /me')).toMatchObject({ status: 401 });
+});
+
+test('deleting an account from a browser, past its blockers and unpaid earnings', async ({
+  server,
+  openAs,
+}) => {
+  const [carla, dana] = [await aCook(server), await aDiner(server)];
+  const listing = await aListing(carla);
+  await aPickup(carla, dana, listing);
+  const desktop = { isMobile: false, hasTouch: false, viewport: { width: 1280, height: 800 } };
+  const page = await openAs(carla, '/settings/delete-account', desktop);
+  const deleteButton = page.getByRole('button', { name: 'Delete my account' });
+  const blocker = page.getByRole('link', { name: /Your dinner: Lentil dal.*Cancel it/ });
+
+  await expect(blocker).toHaveAttribute('href', `/listings/${listing.id}`);
+  await expect(deleteButton).toBeDisabled();
+  await expectAccessible(page);
+  await carla.call('POST /listings/:id/cancel', { params: { id: listing.id } });
+  await expect(blocker).toHaveCount(0);
+  await expect(deleteButton).toBeDisabled();
+
+  await page.getByRole('checkbox', { name: 'Give up £7.20' }).check();
+  await deleteButton.click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page).toHaveURL('/welcome');
+  expect(await keptForAccounts(page)).toEqual([]);
+  expect(await dana.refusal('GET /users/:id', { params: { id: carla.id } })).toMatchObject({
+    status: 404,
+  });
+});
