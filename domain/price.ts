@@ -29,7 +29,7 @@ export type ParsedPrice = { minor: number } | { problem: string };
 /** A sign or code such as `£`, `US$`, `kr.` or `zł`. Not `¢`, `p` or `k`, which change the number. */
 const SIGN = String.raw`(?!¢)\p{Sc}|\p{L}{2,4}\.?`;
 const CURRENCY_MARKS = new RegExp(
-  String.raw`^(?:\p{L}{0,2}\p{Sc}|R|${SIGN}) ?| ?(?:[円元원]|[.,]-|${SIGN})$`,
+  String.raw`^(?:\p{L}{0,2}\p{Sc}|${SIGN}|R) ?| ?(?:[円元원]|[.,]-|${SIGN})$`,
   'gu',
 );
 /** Thousands marks that cannot be read as decimals: spaces, several marks, or ones before decimals. */

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { freePort, startPostgres } from '../../../scripts/throwaway-postgres.ts';
+import pLimit from 'p-limit';
+import { HOUR } from '#domain/time';
+import { startPostgres } from '../../../scripts/throwaway-postgres.ts';
 import { Client } from '../support/client.ts';
 import { spawnServer } from '../support/server-process.ts';
 
@@ -8,23 +10,26 @@ const PATIENCE_MS = 180_000;
 /** Three server processes on one durable PostgreSQL, which can be hurt and called through. */
 export async function startCluster(settings, random) {
   const postgres = await startPostgres();
-  const ports = [];
-  while (ports.length < 3) ports.push(...new Set([await freePort()]).difference(new Set(ports)));
-  const urls = ports.map((port) => `http://127.0.0.1:${port}`);
-  const start = (index) =>
-    spawnServer({ ...settings, DATABASE_URL: postgres.url, PORT: String(ports[index]) });
-  const started = await Promise.allSettled(ports.map((_, index) => start(index)));
-  const servers = started.map(({ value }) => value);
+  /** Only running servers: the port of a killed one may be anybody's a moment later. */
+  const servers = new Set();
   const problems = [];
   const counts = { kills: 0, databaseRestarts: 0, retries: 0 };
+  // A server that is starting while the demo's clock moves could miss the move.
+  const inTurn = pLimit(1);
+  const anyServer = () => random.pick([...servers]);
+
+  async function start() {
+    servers.add(await spawnServer({ ...settings, DATABASE_URL: postgres.url }));
+  }
 
   async function kill(server) {
+    servers.delete(server);
     if ((await server.kill('SIGKILL')) === null) return;
     problems.push(`A server stopped by itself:\n${server.output().slice(-2000)}`);
   }
 
   async function stop() {
-    await Promise.all(servers.filter(Boolean).map(kill));
+    await Promise.all([...servers].map(kill));
     await postgres.remove();
   }
 
@@ -32,57 +37,59 @@ export async function startCluster(settings, random) {
   async function call(token, name, input?) {
     const giveUpAt = Date.now() + PATIENCE_MS;
     while (Date.now() < giveUpAt) {
-      const client = new Client(random.pick(urls), token);
-      const reply = await client.request(name, input).catch(() => undefined);
+      const { url, output } = anyServer();
+      const reply = await new Client(url, token).request(name, input).catch(() => undefined);
       if (reply?.status < 500) return reply.body;
-      if (reply?.status === 500) problems.push(`${name} gave 500:\n${lastError(client.baseUrl)}`);
+      if (reply?.status === 500) {
+        problems.push(
+          `${name} gave 500: ${output()
+            .match(/.*A request failed.*/g)
+            ?.at(-1)}`,
+        );
+      }
       counts.retries += 1;
       await sleep(random.between(20, 200));
     }
     throw new Error(`${name} never got an answer`);
   }
 
-  const lastError = (url) =>
-    servers[urls.indexOf(url)]
-      .output()
-      .split('\n')
-      .findLast((line) => line.includes('A request failed'));
+  /** Returns once every server has the new time, while what is due may still be running. */
+  async function setClock(now: Date) {
+    for (const server of servers) {
+      const client = new Client(server.url);
+      const isBehind = async () => {
+        const config = await client.call('GET /config').catch(() => undefined);
+        return !(Math.abs(Date.parse(config?.now) - now.getTime()) < HOUR);
+      };
+      while (await isBehind()) {
+        const moving = client.request('POST /demo/clock', { body: { now } });
+        await Promise.race([moving.catch(() => sleep(200)), sleep(500)]);
+      }
+    }
+  }
 
-  const failed = started.find(({ reason }) => reason);
+  const failed = (await Promise.allSettled([start(), start(), start()])).find(
+    ({ reason }) => reason,
+  );
   if (failed) await stop().then(() => Promise.reject(failed.reason));
 
   return {
     databaseUrl: postgres.url,
-    urls,
+    anyUrl: () => anyServer().url,
     problems,
     counts,
     call,
     stop,
-    async killOne() {
-      const index = random.between(0, 2);
-      await kill(servers[index]);
-      counts.kills += 1;
-      servers[index] = await start(index);
-    },
+    setClock: (now: Date) => inTurn(() => setClock(now)),
+    killOne: () =>
+      inTurn(async () => {
+        await kill(anyServer());
+        counts.kills += 1;
+        await start();
+      }),
     async crashDatabase() {
       await postgres.crashAndRestart();
       counts.databaseRestarts += 1;
-    },
-    /** Returns once every server has the new time, while what is due may still be running. */
-    async setClock(now: Date) {
-      await Promise.all(
-        urls.map(async (url) => {
-          const client = new Client(url);
-          const isSet = async () => {
-            const config = await client.call('GET /config').catch(() => undefined);
-            return Math.abs(Date.parse(config?.now) - now.getTime()) < PATIENCE_MS;
-          };
-          do {
-            const moving = client.request('POST /demo/clock', { body: { now } });
-            await Promise.race([moving.catch(() => sleep(200)), sleep(1000)]);
-          } while (!(await isSet()));
-        }),
-      );
     },
   };
 }

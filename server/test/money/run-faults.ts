@@ -36,7 +36,8 @@ export async function runFaults(plan) {
         }),
       ),
     );
-    for (const { reason } of troubles) if (reason) throw reason;
+    const errors = troubles.flatMap(({ reason }) => reason ?? []);
+    if (errors.length > 0) throw new AggregateError(errors, 'The fault run could not go on.');
     const totals = await settle(run);
     return { problems: cluster.problems, seen: { ...cluster.counts, ...run.faults, ...totals } };
   } finally {
@@ -115,9 +116,7 @@ async function playProvider(run) {
     airwallex.requests.length = 0;
     for (const event of airwallex.events.splice(0, 40 - sending.size).reverse()) {
       const copies = Array(random.pick([0, 0, 1, 1, 1, 2])).fill(event);
-      const sent = airwallex
-        .deliver(random.pick(cluster.urls), copies)
-        .then(() => sending.delete(sent));
+      const sent = airwallex.deliver(cluster.anyUrl(), copies).then(() => sending.delete(sent));
       sending.add(sent);
     }
     await sleep(100);
