@@ -11,7 +11,7 @@ test('check 7: one warm note reaches the cook, a second is refused, and editing 
 }) => {
   const cook = await aCook(server);
   const diner = await aDiner(server);
-  const { id } = await aPickup(cook, diner, await aListing(cook));
+  const { id, listingId } = await aPickup(cook, diner, await aListing(cook));
   const second = await openAs(diner, `/reservations/${id}/note`);
   await second.getByLabel('Your note').fill('And one more thing');
 
@@ -35,6 +35,7 @@ test('check 7: one warm note reaches the cook, a second is refused, and editing 
   await expect(second.getByText("You've already left a note for this dinner.")).toBeVisible();
   await expect(second.getByLabel('Your note')).toHaveValue('And one more thing');
   await second.goto(`/people/${cook.id}`);
+  await second.getByRole('button', { name: 'Notes' }).tap();
   await expect(second.getByText(NOTE)).toBeVisible();
   await expect(second.getByRole('img', { name: '5 of 5 hearts' })).toBeVisible();
 
@@ -43,6 +44,9 @@ test('check 7: one warm note reaches the cook, a second is refused, and editing 
   await expect(kitchen.getByText(NOTE)).toBeVisible();
   await expect(kitchen.getByRole('button', { name: 'Notes', exact: true })).toBeVisible();
   await expect(kitchen.getByRole('button', { name: 'Report this note' })).toBeVisible();
+  await kitchen.goto(`/dinners/${listingId}`);
+  await kitchen.getByRole('link', { name: 'Manage my listing' }).tap();
+  await expect(kitchen).toHaveURL(`/listings/${listingId}`);
 
   await page.getByRole('link', { name: 'Edit your note' }).tap();
   await expect(text).toHaveValue(NOTE);
