@@ -66,9 +66,16 @@ export const dishInput = z.object({
 });
 export type DishInput = z.output<typeof dishInput>;
 
+export const requestId = id.optional().meta({
+  description: 'Any UUID. A call that repeats one, after a lost reply say, makes no second copy',
+});
+
+const newDish = dishInput.extend({ requestId });
+export type NewDish = z.output<typeof newDish>;
+
 export const dishEndpoints = {
   'GET /dishes': { summary: 'Your collection', query: pageQuery, output: pageOf(ownDish) },
-  'POST /dishes': { summary: 'Add a dish', body: dishInput, output: ownDish },
+  'POST /dishes': { summary: 'Add a dish', body: newDish, output: ownDish },
   'GET /dishes/:id': { summary: 'One of your dishes', params: byId, output: ownDish },
   'PUT /dishes/:id': {
     summary: 'Change a dish; an added allergen reaches its live dinners and their diners',

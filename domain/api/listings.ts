@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LISTING_PORTIONS, RADIUS_KM, TEXT_LIMITS } from '../limits.ts';
 import { AUDIENCES, LISTING_STATUSES } from '../listings.ts';
-import { dishSnapshot } from './dishes.ts';
+import { dishSnapshot, requestId } from './dishes.ts';
 import type { Endpoints } from './endpoint.ts';
 import {
   allergen,
@@ -77,9 +77,7 @@ export const listingInput = z.object({
   pickupEnd: instantInput,
   note: paragraphs(TEXT_LIMITS.listingNote).nullish(),
   audience: z.enum(AUDIENCES).default('everyone'),
-  requestId: id
-    .optional()
-    .meta({ description: 'Any UUID. Repeating a call with the same one gives the same dinner' }),
+  requestId,
 });
 export type ListingInput = z.output<typeof listingInput>;
 

@@ -8,10 +8,13 @@ create table dishes (
   photo_urls text[] not null,
   allergens text[] not null,
   tags text[] not null,
+  request_id uuid,
   created_at timestamptz not null,
   updated_at timestamptz not null
 );
 create index dishes_by_owner on dishes (owner_id, created_at, id);
+create unique index dishes_by_request on dishes (owner_id, request_id)
+  where request_id is not null;
 
 create table listings (
   id uuid primary key default gen_random_uuid(),

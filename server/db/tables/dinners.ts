@@ -13,6 +13,7 @@ export interface DishTable {
   photoUrls: string[];
   allergens: Allergen[];
   tags: DishTag[];
+  requestId: string | null;
   createdAt: Date;
   updatedAt: Date;
 }

@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 import { isLive, type ListingStatus } from '#domain/listings';
-import { publish } from '../../common/broadcast.ts';
+import { type Broadcast, publish } from '../../common/broadcast.ts';
 import { AppError, notFound } from '../../common/errors.ts';
+import { type Arg, precompile } from '../../db/precompile.ts';
 import type { Trx } from '../../db/schema.ts';
 import { EVENT_COLUMNS, type EventSource, portionsChanged } from './listing-events.ts';
 import { hasLiveStatus, isLiveAt } from './visibility.ts';
@@ -14,7 +15,7 @@ export interface AdjustedListing extends EventSource {
 }
 
 /** The columns for `change` more portions left. A closed or cancelled listing stays so. */
-export function portionsLeftChangedBy(change: number): {
+export function portionsLeftChangedBy(change: number | RawBuilder<number>): {
   portionsLeft: RawBuilder<number>;
   status: RawBuilder<ListingStatus>;
 } {
@@ -26,25 +27,31 @@ export function portionsLeftChangedBy(change: number): {
   return { portionsLeft, status };
 }
 
+const updatePortions = precompile((arg: Arg<{ id: string; change: number; now: Date }>, db) =>
+  db
+    .updateTable('listings')
+    .set(portionsLeftChangedBy(arg('change')))
+    .where('id', '=', arg('id'))
+    .where(sql<boolean>`(${arg('change')} >= 0 or ${isLiveAt(arg('now'))})`)
+    .where(sql<boolean>`portions_left + ${arg('change')} >= 0`)
+    .returning([...EVENT_COLUMNS, 'pricePerPortionMinor', 'currency', 'pickupStart', 'pickupEnd']),
+);
+
 /**
  * Takes portions (a negative change) or restores them, and locks the listing. Restoring always
- * works; taking needs a live dinner with enough left.
+ * works; taking needs a live dinner with enough left. `alongside` is published with the
+ * new count, which saves a round trip.
  */
 export async function adjustPortions(
   trx: Trx,
   listingId: string,
   change: number,
   now: Date,
+  ...alongside: Broadcast[]
 ): Promise<AdjustedListing> {
-  const listing = await trx
-    .updateTable('listings')
-    .set(portionsLeftChangedBy(change))
-    .where('id', '=', listingId)
-    .$if(change < 0, (taking) => taking.where(isLiveAt(now)).where('portionsLeft', '>=', -change))
-    .returning([...EVENT_COLUMNS, 'pricePerPortionMinor', 'currency', 'pickupStart', 'pickupEnd'])
-    .executeTakeFirst();
+  const [listing] = await updatePortions(trx, { id: listingId, change, now });
   if (!listing) throw await refusalToTake(trx, listingId, now);
-  await publish(trx, portionsChanged(listing));
+  await publish(trx, portionsChanged(listing), ...alongside);
   return listing;
 }
 

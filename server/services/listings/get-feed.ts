@@ -10,7 +10,7 @@ import { type Arg, precompile, type Precompiled } from '../../db/precompile.ts';
 import { type CardRow, toCard } from './dinner-card.ts';
 import { dinnerSummaryFrom } from './dinner-summary.ts';
 import { searchArea } from './search-area.ts';
-import { isByFollowedCook, isOnOffer } from './visibility.ts';
+import { hasLiveStatus, isByFollowedCook, isOnOffer } from './visibility.ts';
 
 /** The order of the feed: followed cooks first, then the chord to the snapped point, then the id. */
 const feedPosition = z.tuple([z.boolean(), z.number(), id]);
@@ -77,7 +77,8 @@ function feedQuery(count: number): FeedQuery {
       select ${dinnerSummaryFrom('found')} as summary, lat, lng, is_followed, chord
       from (
         (select *, true as is_followed, ${chord} as chord from listings
-          where ${amongFollowed} and ${isFollowed} and ${isBeyondCursor} and ${onOffer})
+          where ${amongFollowed} and ${isFollowed} and ${hasLiveStatus}
+            and ${isBeyondCursor} and ${onOffer})
         union all
         (select *, false, ${chord} from listings
           where not ${friendsOnly} and (${amongFollowed} or ${isBeyondCursor})

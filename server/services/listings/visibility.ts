@@ -35,14 +35,18 @@ const liveStatuses = sql.join(LIVE_LISTING_STATUSES.map((status) => sql.lit(stat
 
 export const hasLiveStatus = unestimated(sql`listings.status in (${liveStatuses})`);
 
+function endsAfter(now: Date | Expression<Date>): RawBuilder<boolean> {
+  return unestimated(sql`listings.pickup_end > ${now}`);
+}
+
 /** Open or sold out, and not merely waiting for the sweep that closes it. */
 export function isLiveAt(now: Date | Expression<Date>): RawBuilder<boolean> {
-  return sql`(${hasLiveStatus} and ${unestimated(sql`listings.pickup_end > ${now}`)})`;
+  return sql`(${hasLiveStatus} and ${endsAfter(now)})`;
 }
 
 /** What a viewer can find on Tonight: other people's open dinners. */
 export function isOnOffer(viewerId: UserId, now: Date | Expression<Date>): RawBuilder<boolean> {
-  return sql`(${unestimated(sql`listings.status = 'open'`)} and ${isLiveAt(now)}
+  return sql`(${unestimated(sql`listings.status = 'open'`)} and ${endsAfter(now)}
     and listings.cook_id <> ${viewerId}
     and ${isInAudience(viewerId)} and ${hasVisibleCook(viewerId)})`;
 }

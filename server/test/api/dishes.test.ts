@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { allPages } from '../support/pages.ts';
@@ -65,6 +66,14 @@ test('a dish needs a name, an answer on allergens and the cook’s own photos', 
     photoUrls: 'Upload the photo again.',
   });
   expect(await aDish(other, { photoUrls: [url] })).toMatchObject({ photoUrls: [url] });
+});
+
+test('saving a new dish again after a lost reply keeps one, as it was last sent', async () => {
+  const cook = await aCook(server);
+  const requestId = randomUUID();
+  await Promise.all([aDish(cook, { requestId }), aDish(cook, { requestId })]);
+  await aDish(cook, { requestId, allergens: ['celery'] });
+  expect((await cook.call('GET /dishes')).items).toMatchObject([{ allergens: ['celery'] }]);
 });
 
 test('a posted dish remembers its terms, and can be deleted only once its dinner is over', async () => {

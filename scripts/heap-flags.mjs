@@ -1,0 +1,5 @@
+/**
+ * Node's flags for the server. Left alone on a large machine, V8 lets garbage grow until a server
+ * with 50 MB of live objects takes 400 MB. These only make it collect sooner; they set no limit.
+ */
+export const HEAP_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=50'];
