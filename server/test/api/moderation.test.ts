@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { aPhotoUrl, photoStatus } from '../access/uploads.ts';
 import {
   aCook,
@@ -142,4 +142,21 @@ test('held earnings must be refunded or released, once; a refused action is not 
   expect((await cook.call('GET /earnings')).balances).toMatchObject([
     { pendingMinor: 0, availableMinor: 720 },
   ]);
+});
+
+test('a refund that the provider refused waits in the inbox, and goes through when retried', async () => {
+  const [cook, diner] = [await aCook(server), await aDiner(server)];
+  const reservation = await aReservation(diner, await aListing(cook));
+  vi.spyOn(server.ctx.payments, 'refund').mockResolvedValueOnce({ id: null, status: 'failed' });
+  await diner.call('POST /reservations/:id/cancel', about(reservation));
+  await server.runDue();
+  const refundStatus = async () =>
+    (await diner.call('GET /reservations/:id', about(reservation))).refundStatus;
+  expect(await refundStatus()).toBe('failed');
+
+  const { items } = await server.operator.call('GET /moderation/reports');
+  const report = items.find(({ targetType }) => targetType === 'refund');
+  await server.operator.call(ON_REPORT, decision(report, 'retry'));
+  await server.runDue();
+  expect(await refundStatus()).toBe('done');
 });
