@@ -13,10 +13,10 @@ import type { PagedQuery } from '../interfaces/query';
       display: block;
       margin-top: -100vh;
       padding-top: 100vh;
-      pointer-events: none;
+      visibility: hidden;
     }
     button {
-      pointer-events: auto;
+      visibility: visible;
     }
   `,
 })

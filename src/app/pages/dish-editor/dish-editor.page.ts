@@ -41,6 +41,8 @@ export default class DishEditorPage {
   readonly #api = inject(Api);
   readonly #dialogs = inject(Dialogs);
   readonly #goBack = injectGoBack();
+  /** Saving again after a lost reply then makes no second dish. */
+  readonly #requestId = crypto.randomUUID();
   private readonly allergenPicker = viewChild(AllergenPicker);
 
   /** Absent for a new dish. */
@@ -104,7 +106,7 @@ export default class DishEditorPage {
       const body = dishInput.parse(model);
       await (id
         ? this.#api.call('PUT /dishes/:id', { params: { id }, body })
-        : this.#api.call('POST /dishes', { body }));
+        : this.#api.call('POST /dishes', { body: { ...body, requestId: this.#requestId } }));
       await this.#leave();
     });
     this.failure.set(failure);
