@@ -15,7 +15,7 @@ const isInUse = sql<boolean>`(
   or exists (select from dishes where owner_id = photos.owner_id and ${url} = any(photo_urls))
   or exists (select from listings
     where cook_id = photos.owner_id and dish_snapshot->'photoUrls' @> to_jsonb(${url}))
-  or exists (select from warm_notes where photo_url = ${url})
+  or exists (select from warm_notes where author_id = photos.owner_id and photo_url = ${url})
   or exists (select from messages where photo_url = ${url})
   or exists (select from relayed_messages where photo_url = ${url})
   or exists (select from reports where photo_urls @> array[${url}]))`;

@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import sharp from 'sharp';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_PHOTO_BYTES, PHOTO_WIDTHS } from '#domain/photos';
 import { after, DAY } from '#domain/time';
 import { countUse } from '../../common/rate-limiter.ts';
@@ -197,7 +197,8 @@ test('only photos that nothing has used for a month are swept away', async () =>
 test('a chat photo is kept while a hosted chat may be showing it', async () => {
   const [ana, ben] = [await aDiner(server), await aDiner(server)];
   const url = await upload(ana, small, `?sharedWith=${ben.id}`);
-  using _hosted = vi.spyOn(server.ctx.chat, 'isBuiltIn', 'get').mockReturnValue(false);
+  const hosted = vi.spyOn(server.ctx.chat, 'isBuiltIn', 'get').mockReturnValue(false);
+  onTestFinished(() => hosted.mockRestore());
   await moveClock(server, after(new Date(TEST_START), 31 * DAY));
   expect(await download(url, ben)).toMatchObject({ status: 200 });
 });
