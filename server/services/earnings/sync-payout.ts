@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import { links } from '#domain/links';
 import { formatMoney } from '#domain/money';
 import { after, DAY } from '#domain/time';
@@ -7,6 +7,7 @@ import { changed, publish } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import type { Trx } from '../../db/schema.ts';
 import type { PayoutTable } from '../../db/tables/money.ts';
+import { addToInbox } from '../inbox/add-to-inbox.ts';
 import { notify } from '../notices/notify.ts';
 import { post } from './ledger.ts';
 import { MONEY_JOB_RETRIES, reportStuck } from './provider-calls.ts';
@@ -84,13 +85,25 @@ async function returnToBalance(
   const amounts = { available: amountMinor, payouts: -amountMinor };
   await post(ctx, trx, { cookId, payoutId, cause: 'payout_failed', currency, amounts });
   // An account that the cook has replaced since is not the one at fault.
-  const paused = await trx
+  const account = await trx
     .updateTable('payoutAccounts')
-    .set({ isPaused: true })
-    .where((eb) => eb.and({ userId: cookId, beneficiaryId }))
-    .returning('userId')
+    .set({ isPaused: sql<boolean>`is_paused or beneficiary_id = ${beneficiaryId}` })
+    .where('userId', '=', cookId)
+    .returning('isPaused')
     .executeTakeFirst();
-  const next = paused ? 'Correct your payout account to be paid.' : 'It goes with the next payout.';
+  if (!account) {
+    await addToInbox(ctx, trx, {
+      kind: 'money_job',
+      targetType: 'payout',
+      targetId: payoutId,
+      reason: 'This payout came back after the cook deleted their account. They are still owed it.',
+      copy: { beneficiaryId, amountMinor, currency },
+    });
+    return;
+  }
+  const next = account.isPaused
+    ? 'Correct your payout account to be paid.'
+    : 'It goes with the next payout.';
   await notify(ctx, trx, [cookId], {
     kind: 'money',
     title: "Your payout didn't go through",

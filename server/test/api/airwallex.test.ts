@@ -1,4 +1,5 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
+import { balancesOf } from '../../services/earnings/balances.ts';
 import { bankDetails } from '../fakes/airwallex-account.ts';
 import { startFakeAirwallex } from '../fakes/airwallex.ts';
 import {
@@ -232,6 +233,27 @@ test('a paid transfer that later fails returns to the balance, and a lost disput
   await server.runDue();
   expect(await balanceOf(cook)).toEqual([0, -720]);
   expect(await titlesOf(cook)).toContain('A dispute was lost');
+});
+
+test('a leaving cook gives up what is unpaid, and a payout that comes back reaches the operator', async () => {
+  const { cook, diner, collect } = await paid();
+  await collect();
+  await cook.call('PUT /earnings/account', { body: { details: bankDetails('31920000') } });
+  await moveClock(server, daysLater(2, '15:00'));
+  const [payout] = (await cook.call('GET /earnings/payouts')).items;
+  const window = { pickupStart: daysLater(2, '15:00'), pickupEnd: daysLater(2, '16:00') };
+  const missed = await aHold(diner, await aListing(cook, window), 2);
+  airwallex.confirm((await act(diner, 'payment', missed)).paymentIntentId);
+  await deliver();
+  await moveClock(server, daysLater(2, '18:00'));
+
+  await cook.call('DELETE /me', { query: { giveUpEarnings: true } });
+  airwallex.settle();
+  await moveClock(server, daysLater(5, '12:00'));
+  expect(await inboxAbout(server, payout.id)).toMatchObject([{ kind: 'money_job' }]);
+  expect(await balancesOf(server.ctx.db, cook.id)).toMatchObject([
+    { pendingMinor: 0, availableMinor: 720 },
+  ]);
 });
 
 test('a dispute holds earnings until it is won, and a refund until it is decided', async () => {

@@ -33,7 +33,7 @@ export class AirwallexAccount {
   transfers = new Map();
   /** Webhooks that are waiting to be delivered, or lost. */
   events = [];
-  onEvent = (event, _owner) => void this.events.push(event);
+  onEvent: (event, owner: string) => void = (event) => void this.events.push(event);
 
   /** `owner` is the order or beneficiary that a resource belongs to. */
   add(kind, prefix, fields) {
@@ -43,12 +43,17 @@ export class AirwallexAccount {
   }
 
   /** As the API shows it: without what the fake keeps for itself. */
-  show({ owner: _owner, refunds: _refunds, disputes: _disputes, ...resource }) {
-    return structuredClone(resource);
+  show(resource) {
+    return structuredClone({
+      ...resource,
+      owner: undefined,
+      refunds: undefined,
+      disputes: undefined,
+    });
   }
 
   emit(name, resource) {
-    const { client_secret: _secret, ...shown } = this.show(resource);
+    const shown = this.show({ ...resource, client_secret: undefined });
     const data = name.startsWith('payout.') ? shown : { object: shown };
     const created_at = new Date().toISOString().replace(/\.\d+Z/, '+0000');
     this.onEvent({ id: `evt_${randomUUID()}`, name, created_at, data }, resource.owner);

@@ -125,9 +125,9 @@ function createRoutes(fake) {
 /** Airwallex's API on loopback, written from its documentation. It has never met the real one. */
 class FakeAirwallex extends AirwallexAccount {
   /** The documentation says both: a repeated request id gets the first reply, or an error. */
-  repeatsReplies = (_owner) => false;
-  newRefundStatus = (_owner) => 'ACCEPTED';
-  faultFor = (_route, _owner): Fault | undefined => undefined;
+  repeatsReplies: (owner?: string) => boolean = () => false;
+  newRefundStatus: (owner: string) => string = () => 'ACCEPTED';
+  faultFor: (route: string, owner?: string) => Fault | undefined = () => undefined;
   disputesPerPage = 100;
   /** Requests that the real API would call malformed. A test expects none. */
   violations = [];

@@ -37,7 +37,12 @@ export async function runFaults(plan) {
       ),
     );
     const errors = troubles.flatMap(({ reason }) => reason ?? []);
-    if (errors.length > 0) throw new AggregateError(errors, 'The fault run could not go on.');
+    if (errors.length > 0) {
+      throw new AggregateError(
+        [...errors, ...cluster.problems.slice(0, 3)],
+        'The run could not go on.',
+      );
+    }
     const totals = await settle(run);
     return { problems: cluster.problems, seen: { ...cluster.counts, ...run.faults, ...totals } };
   } finally {

@@ -138,7 +138,8 @@ async function play(world, seed, count) {
     if (findings.problems.length === 0) break;
   }
   await forEach((history) => history.checkOutcome(findings));
-  return { failures, seen: await tally(world, all) };
+  // A copy, so that it takes in nothing that is logged as the connections close.
+  return { failures: [...failures], seen: await tally(world, all) };
 }
 
 async function retryFailedRefunds(ctx) {
