@@ -119,4 +119,11 @@ test('permission is asked once it is useful; when denied, the app itself tells',
     });
     await expect(page.locator('ion-toast')).toContainText('Sent you a message');
   });
+
+  await test.step('signing out gives up the token', async () => {
+    await page.getByRole('button', { name: 'Sign out' }).tap();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
+    await expect(page).toHaveURL('/welcome');
+    expect(phone.calls('PushNotifications.unregister')).toHaveLength(1);
+  });
 });

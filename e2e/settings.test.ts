@@ -1,7 +1,7 @@
 import { aCook, aDiner, aListing, aPickup } from '../server/test/support/scenarios.ts';
 import { expectAccessible } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
-import { confirmPickupAddress } from './support/places.ts';
+import { confirmPickupAddress, findAddress } from './support/places.ts';
 
 test.use({
   settings: {
@@ -46,6 +46,10 @@ test('editing the profile, changing each setting, and signing out', async ({ ser
     await page.getByRole('button', { name: 'Pickup address Not set' }).tap();
     await confirmPickupAddress(page);
     await expect(page.getByRole('button', { name: 'Pickup address 12 Elm St' })).toBeVisible();
+    await page.getByRole('button', { name: 'Your area' }).tap();
+    await findAddress(page.locator('app-area-sheet'), 'Harrogate, UK');
+    await page.getByRole('button', { name: 'Use this area' }).tap();
+    await expect(page.getByRole('button', { name: 'Your area Harrogate' })).toBeVisible();
     expect(await me()).toMatchObject({
       radiusKm: 12,
       mutedNotices: ['follower', 'note'],

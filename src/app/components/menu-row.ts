@@ -2,7 +2,6 @@ import { Component, input } from '@angular/core';
 
 /** A link or button in a card of options, with its present value below its name. */
 @Component({
-  // eslint-disable-next-line @angular-eslint/component-selector -- it must stay a real link or button
   selector: 'a[appMenuRow], button[appMenuRow]',
   host: { class: 'pressable' },
   template: `

@@ -13,12 +13,12 @@ import { Avatar } from './avatar';
       <app-avatar [person]="person()" [size]="48" />
       <span class="grow">
         <strong>{{ person().displayName }}</strong>
-        @if (person().isSample) {
-          &ngsp;<span class="tag">Sample</span>
-        }
-        @if (detail()) {
-          <span class="detail small muted">{{ detail() }}</span>
-        }
+        &ngsp;<span class="detail small muted">
+          {{ detail() }}
+          @if (person().isSample) {
+            <span class="tag">Sample</span>
+          }
+        </span>
       </span>
     </a>
     <ng-content />

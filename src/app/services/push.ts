@@ -52,6 +52,11 @@ export class Push {
     return this.#take(PushNotifications.requestPermissions());
   }
 
+  /** Signing out while offline cannot tell the server, so the phone gives up its token too. */
+  async stop(): Promise<void> {
+    if (this.#permission() === 'granted') await PushNotifications.unregister().catch(console.warn);
+  }
+
   #listen(): void {
     void PushNotifications.addListener('registration', ({ value }) =>
       this.#unsavedToken.set(value),

@@ -49,6 +49,7 @@ const SUGGEST_BELOW = 5;
     input {
       padding-inline-start: 44px;
       border-radius: 26px;
+      text-overflow: ellipsis;
     }
   `,
 })

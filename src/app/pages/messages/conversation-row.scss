@@ -1,5 +1,6 @@
 a {
   position: relative;
+  container-type: inline-size;
   padding: 12px 14px;
   outline-offset: -4px;
   color: inherit;
@@ -35,6 +36,21 @@ strong {
   .unread & {
     color: var(--ink);
     font-weight: 600;
+  }
+}
+
+// With large text the name takes a line to itself, and so does the preview.
+@container (width < 13rem) {
+  strong,
+  .preview {
+    grid-column: span 2;
+    white-space: normal;
+  }
+  .preview {
+    max-height: 2.8em;
+  }
+  .lines {
+    justify-items: start;
   }
 }
 

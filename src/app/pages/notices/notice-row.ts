@@ -41,13 +41,11 @@ const LOOKS: Record<NoticeKind, { icon: string; tone: string }> = {
       <span class="grow stack">
         <strong>{{ notice().title }}</strong>
         <span class="small">{{ notice().body }}</span>
-        <span class="wrap small muted">
-          {{ notice().createdAt | timeOrDay: now() }}
-          @if (isNew()) {
-            <span class="tag terracotta">New</span>
-          }
-        </span>
+        <span class="small muted">{{ notice().createdAt | timeOrDay: now() }}</span>
       </span>
+      @if (isNew()) {
+        <span class="dot" role="img" aria-label="New"></span>
+      }
     </a>
   `,
   styles: `
@@ -62,6 +60,14 @@ const LOOKS: Record<NoticeKind, { icon: string; tone: string }> = {
     }
     strong {
       font-weight: 600;
+    }
+    .dot {
+      flex: none;
+      width: 10px;
+      height: 10px;
+      margin-top: 0.4em;
+      border-radius: 50%;
+      background: var(--terracotta);
     }
     .mark {
       padding: 11px;

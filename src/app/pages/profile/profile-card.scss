@@ -34,7 +34,7 @@ h2 {
 
   li {
     display: grid;
-    flex: 1 1 4.25rem;
+    flex: 1 1 3.75rem;
   }
 
   .display {

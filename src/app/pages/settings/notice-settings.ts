@@ -1,7 +1,7 @@
 import { Component, computed, inject } from '@angular/core';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { OPTIONAL_NOTICE_KINDS, type OptionalNoticeKind } from '#domain/notices';
-import { openPhoneSettings } from '../../services/phone-settings';
+import { openDeviceSettings } from '../../services/device-settings';
 import { Push } from '../../services/push';
 import { Preferences } from './preferences';
 
@@ -26,7 +26,7 @@ const NAMES: Record<OptionalNoticeKind, string> = {
       <p class="callout saffron wrap">
         <span>Notifications are off on this phone, so you’ll only hear of things in the app.</span>
         @if (permission === 'denied') {
-          <button type="button" class="button outline compact" (click)="openPhoneSettings()">
+          <button type="button" class="button outline compact" (click)="openDeviceSettings()">
             Open Settings
           </button>
         } @else {
@@ -49,9 +49,7 @@ const NAMES: Record<OptionalNoticeKind, string> = {
   `,
   styles: `
     ion-toggle {
-      box-sizing: border-box;
-      min-height: 54px;
-      padding: 10px var(--gutter);
+      padding: 14px var(--gutter);
       font-weight: 500;
 
       &::part(label) {
@@ -65,7 +63,7 @@ export class NoticeSettings {
 
   protected readonly kinds = OPTIONAL_NOTICE_KINDS;
   protected readonly names = NAMES;
-  protected readonly openPhoneSettings = openPhoneSettings;
+  protected readonly openDeviceSettings = openDeviceSettings;
   protected readonly push = inject(Push);
   protected readonly muted = computed(() => this.#preferences.user()?.mutedNotices ?? []);
 

@@ -9,6 +9,7 @@ import { PageHeader } from '../../components/page-header';
 import { Account } from '../../services/account';
 import { Outbox } from '../../services/chat/outbox';
 import { Dialogs } from '../../services/dialogs';
+import { Push } from '../../services/push';
 import { Session } from '../../services/session';
 import { Sheets } from '../../services/sheets';
 import { AreaSheet } from '../area/area.sheet';
@@ -34,6 +35,7 @@ import { RadiusSetting } from './radius-setting';
 export default class SettingsPage {
   readonly #account = inject(Account);
   readonly #dialogs = inject(Dialogs);
+  readonly #push = inject(Push);
   readonly #sheets = inject(Sheets);
   readonly #unsent = inject(Outbox).queue.messages;
 
@@ -67,6 +69,8 @@ export default class SettingsPage {
       confirm: 'Sign out',
       isDestructive: unsent > 0,
     });
-    if (isSure) await this.#account.signOut();
+    if (!isSure) return;
+    await this.#push.stop();
+    await this.#account.signOut();
   }
 }

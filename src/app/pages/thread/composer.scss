@@ -32,6 +32,12 @@ textarea {
   background: var(--ground);
   field-sizing: content;
   resize: none;
+
+  &::placeholder {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
 }
 
 .attached {

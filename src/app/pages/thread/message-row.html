@@ -30,7 +30,8 @@
     <p class="note error">Not sent. {{ unsent.problem }}</p>
     <div class="choices">
       <button type="button" class="button plain compact" (click)="discard(unsent)">Delete</button>
-      @if (canEdit()) {
+      <!-- A photo that only the server holds cannot go back into the composer. -->
+      @if (canEdit() && (unsent.photo || !unsent.photoUrl)) {
         <button type="button" class="button plain compact" (click)="edit.emit(unsent)">Edit</button>
       }
       <button type="button" class="button plain compact" (click)="queue.retry(unsent.clientId)">
