@@ -43,10 +43,6 @@ test('check 9: a dinner 7 km away is hidden at 5 km and shown at 10; friends com
   await page.getByRole('button', { name: 'Everyone' }).tap();
   await expect(dishNames).toHaveText(['Biryani', markup]);
   await expectAccessible(page);
-
-  await diner.call('PUT /me/area', { body: kmNorthOfLeeds(60) });
-  await page.getByRole('button', { name: 'Add sample dinners here' }).tap();
-  await expect(page.getByRole('article').first()).toContainText('(sample)');
 });
 
 test('scrolling holds nothing and loads more, and a card is never stale', async ({
@@ -94,4 +90,14 @@ test('scrolling holds nothing and loads more, and a card is never stale', async 
   await expect(cards).toHaveCount(30);
   await cards.last().scrollIntoViewIfNeeded();
   await expect(cards).toHaveCount(34);
+});
+
+test.describe('with sample neighbours', () => {
+  test.use({ settings: { SAMPLE_DATA: 'on' } });
+
+  test('an empty feed brings their dinners to the area', async ({ server, openAs }) => {
+    const page = await openAs(await aDiner(server, { at: kmNorthOfLeeds(60) }));
+    await page.getByRole('button', { name: 'Add sample dinners here' }).tap();
+    await expect(page.getByRole('article').first()).toContainText('(sample)');
+  });
 });

@@ -90,15 +90,15 @@ export default class NoteEditorPage {
     effect(() => {
       const [reservation, existing] = [this.reservation.value(), this.existing.value()];
       if (this.mode() || !reservation) return;
-      if (!noteAction(reservation, this.#config.exactNow())) return this.mode.set('closed');
-      if (!reservation.noteWrittenAt) return this.mode.set('new');
-      if (!existing) return;
-      this.#typed.set({
-        text: existing.text,
-        hearts: existing.hearts,
-        photoUrl: existing.photoUrl,
-      });
-      this.mode.set('edit');
+      if (!noteAction(reservation, this.#config.exactNow())) {
+        this.mode.set('closed');
+      } else if (!reservation.noteWrittenAt) {
+        this.mode.set('new');
+      } else if (existing) {
+        const { text, hearts, photoUrl } = existing;
+        this.#typed.set({ text, hearts, photoUrl });
+        this.mode.set('edit');
+      }
     });
   }
 

@@ -54,8 +54,8 @@ export class CardField {
     this.hasFailed.set(false);
     try {
       const form = await (await this.#loadForm())(place);
-      if (this.#life.destroyed) return form.destroy();
-      this.#life.onDestroy(() => form.destroy());
+      if (this.#life.destroyed) form.destroy();
+      else this.#life.onDestroy(() => form.destroy());
       this.#form.set(form);
     } catch {
       this.hasFailed.set(true);

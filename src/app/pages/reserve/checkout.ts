@@ -55,7 +55,7 @@ export class Checkout {
     this.#portions.set(portions);
     this.#listingId = listingId;
     this.#refusal.set(undefined);
-    return this.#inTurn(async () => void (await this.#hold()));
+    return this.#inTurn(() => this.#hold());
   }
 
   choosePortions(portions: number): Promise<void> {
@@ -153,9 +153,11 @@ export class Checkout {
   }
 
   /** One step at a time, so that Pay follows the stepper and no old answer replaces a newer one. */
-  #inTurn(step: () => Promise<void>): Promise<void> {
+  #inTurn(step: () => Promise<unknown>): Promise<void> {
     return (this.#steps = this.#steps
-      .then(() => (this.#hasLeft ? undefined : step()))
+      .then(async () => {
+        if (!this.#hasLeft) await step();
+      })
       .catch((error: unknown) => this.#problem.set(messageOf(error))));
   }
 }

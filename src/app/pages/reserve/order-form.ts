@@ -86,7 +86,7 @@ export class OrderForm {
   protected readonly slot = linkedSignal<PickupSlot[], Date | undefined>({
     source: this.slots,
     computation: (slots, chosen) =>
-      (slots.find(({ start }) => start.getTime() === chosen?.value?.getTime()) ?? slots[0])?.start,
+      (slots.find(({ start }) => Number(start) === Number(chosen?.value)) ?? slots.at(0))?.start,
   });
 
   readonly isReady = computed(() => Boolean(this.card()?.form() && this.slot()));

@@ -26,7 +26,7 @@ import { SearchArea } from './search-area';
         </button>
       }
       <a class="button soft" routerLink="/tabs/foodies">Find foodies</a>
-      @if (config()?.mode === 'demo') {
+      @if (config()?.hasSamples) {
         <button type="button" class="button plain" (click)="addSamples()">
           Add sample dinners here
         </button>
