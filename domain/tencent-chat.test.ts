@@ -5,12 +5,12 @@ import { fromEnvelope, fromTencentUserId, toEnvelope, toTencentUserId } from './
 const clientId = '0b7e3c1a-5d2f-4e8a-9c6b-1f2e3d4c5b6a';
 const photoUrl = `/api/photos/${clientId}`;
 
-test("a user's id fits Tencent's 32 bytes and comes back whole", () => {
+test("a user's id fits Tencent's 32 bytes and comes back whole", async () => {
   const roundTrip = fc.property(fc.uuid(), (id) => {
     expect(toTencentUserId(id)).toHaveLength(32);
     expect(fromTencentUserId(toTencentUserId(id))).toBe(id);
   });
-  fc.assert(roundTrip, { seed: 1 });
+  await fc.assert(roundTrip, { seed: 1 });
   expect(fromTencentUserId('administrator')).toBeUndefined();
 });
 

@@ -97,8 +97,10 @@ test('no follow, hold or message that races a block outlives it', async () => {
 test("a blocked neighbour's event stream says nothing of the cook", async () => {
   const [cook, blocked, other] = [await aCook(server), await aDiner(server), await aDiner(server)];
   await follow(blocked, cook);
-  await cook.call('PUT /blocks/:userId', on(blocked));
   const [silent, open] = [await listenAs(blocked), await listenAs(other)];
+  await cook.call('PUT /blocks/:userId', on(blocked));
+  await expect.poll(() => silent.events.at(-1)).toEqual({ type: 'changed', topic: 'notices' });
+  silent.events.length = 0;
   const listing = await aListing(cook);
   await aHold(other, listing);
   await server.runDue();
