@@ -238,9 +238,10 @@ test('a paid transfer that later fails returns to the balance, and a lost disput
 test('a leaving cook gives up what is unpaid, and a payout that comes back reaches the operator', async () => {
   const { cook, diner, collect } = await paid();
   await collect();
-  await cook.call('PUT /earnings/account', { body: { details: bankDetails('31920000') } });
+  await cook.call('PUT /earnings/account', { body: { details: bankDetails() } });
   await moveClock(server, daysLater(2, '15:00'));
   const [payout] = (await cook.call('GET /earnings/payouts')).items;
+  airwallex.settle();
   const window = { pickupStart: daysLater(2, '15:00'), pickupEnd: daysLater(2, '16:00') };
   const missed = await aHold(diner, await aListing(cook, window), 2);
   airwallex.confirm((await act(diner, 'payment', missed)).paymentIntentId);
@@ -248,7 +249,8 @@ test('a leaving cook gives up what is unpaid, and a payout that comes back reach
   await moveClock(server, daysLater(2, '18:00'));
 
   await cook.call('DELETE /me', { query: { giveUpEarnings: true } });
-  airwallex.settle();
+  const transfer = airwallex.transfers.values().find(({ request_id }) => request_id === payout.id);
+  airwallex.moveTransfer(transfer, 'FAILED');
   await moveClock(server, daysLater(5, '12:00'));
   expect(await inboxAbout(server, payout.id)).toMatchObject([{ kind: 'money_job' }]);
   expect(await balancesOf(server.ctx.db, cook.id)).toMatchObject([
