@@ -13,7 +13,6 @@ export const nativeError =
 
 /** The plugins that the fake phone has. Preferences and Network keep their web versions. */
 const DEFAULT_ANSWERS: Record<string, Answer> = {
-  'App.getLaunchUrl': undefined,
   'App.minimizeApp': undefined,
   'Camera.getPhoto': nativeError('OS-PLUG-CAMR-0006', 'User cancelled photos app'),
   'Camera.takePhoto': nativeError('OS-PLUG-CAMR-0006'),
@@ -33,7 +32,6 @@ const DEFAULT_ANSWERS: Record<string, Answer> = {
   'SocialLogin.initialize': undefined,
   'SocialLogin.login': nativeError('USER_CANCELLED'),
   'StatusBar.setStyle': undefined,
-  'SystemBars.setStyle': undefined,
   'Toast.show': undefined,
 };
 

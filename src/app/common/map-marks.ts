@@ -12,10 +12,10 @@ export function dinnersLabel(count: number): string {
   return count === 1 ? '1 dinner' : `${count} dinners`;
 }
 
-/** A pin or a cluster, the same on either map: a small plate with the number of dinners on it. */
+/** A pin or a cluster, the same on either map: a bowl for one dinner, else their number. */
 export function dinnersMark(count: number): HTMLElement {
   const element = mark('map-dinners');
-  element.textContent = String(count);
+  if (count > 1) element.textContent = String(count);
   element.role = 'img';
   element.ariaLabel = dinnersLabel(count);
   return element;

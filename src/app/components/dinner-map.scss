@@ -60,8 +60,16 @@ app-dinner-map {
       0 0 0 1px var(--line),
       0 3px 8px rgba(var(--terracotta-rgb), 0.35);
     color: var(--on-accent);
-    font: 17px / 1 var(--display-font);
+    font: 700 16px / 1 var(--text-font);
     white-space: nowrap;
+
+    &:empty::before {
+      content: '';
+      width: 22px;
+      height: 22px;
+      background: currentColor;
+      mask: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 22 22'%3E%3Cpath d='M1 10h20c0 4-2.5 7-6 8.5V20H7v-1.5C3.5 17 1 14 1 10Z'/%3E%3Cpath d='M8 7c2-2-2-3 0-5m6 5c2-2-2-3 0-5' fill='none' stroke='black' stroke-width='1.8' stroke-linecap='round'/%3E%3C/svg%3E");
+    }
 
     &:active {
       scale: 0.92;
@@ -103,6 +111,6 @@ app-dinner-map {
   }
 
   .map-canvas .leaflet-control-scale {
-    margin: 0 0 12px 12px;
+    margin: 0 0 24px 12px;
   }
 }

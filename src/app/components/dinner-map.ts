@@ -54,7 +54,10 @@ export class DinnerMap {
   async #draw(): Promise<void> {
     const drawMap = await this.#load().catch(console.warn);
     if (this.#lifetime.destroyed) return;
-    if (!drawMap) return this.failed.emit();
+    if (!drawMap) {
+      this.failed.emit();
+      return;
+    }
     this.#map.set(
       drawMap(this.canvas().nativeElement, {
         picked: (listingIds) => this.picked.emit(listingIds),

@@ -67,7 +67,10 @@ export class PlaceFinder {
       const result = await places.locate(this.need());
       // Someone who typed an address while the device was still looking has chosen that.
       if (!this.isLocating()) return;
-      if (typeof result !== 'string') return this.place.set(result);
+      if (typeof result !== 'string') {
+        this.place.set(result);
+        return;
+      }
       this.locationProblem.set(LOCATION_WORDING[result]);
       if (result === 'denied') this.openSettings.set(places.openSettings);
       this.form.address().focusBoundControl();

@@ -1,6 +1,6 @@
 import * as L from 'leaflet';
 import { MarkerClusterGroup } from 'leaflet.markercluster';
-import { centreMark, dinnersMark, ringsMetres } from '../common/map-marks';
+import { centreMark, dinnersLabel, dinnersMark, ringsMetres } from '../common/map-marks';
 import type { DrawMap } from '../interfaces/map-view';
 
 const PIN_SIZE = 44;
@@ -45,6 +45,7 @@ export function leafletMap(tiles: { tileUrl: string; attribution: string }): Dra
     // Its types are written for Leaflet 2, while its code runs on both.
     const clusters = new MarkerClusterGroup({
       iconCreateFunction: (cluster: Pressed) => iconFor(dinnersAt(cluster)),
+      clusterLabel: (cluster: Pressed) => dinnersLabel(dinnersAt(cluster).length),
       maxClusterRadius: PIN_SIZE * 1.5,
       showCoverageOnHover: false,
       spiderfyOnMaxZoom: false,

@@ -62,7 +62,7 @@ async function askApple(ids: NonNullable<Providers['apple']>, nonce: string): Pr
   const { result } = await SocialLogin.login({ provider: 'apple', options: { nonce } });
   return {
     idToken: required(result.idToken),
-    authorizationCode: result.authorizationCode ?? undefined,
+    authorizationCode: result.authorizationCode,
     redirectUri,
   };
 }

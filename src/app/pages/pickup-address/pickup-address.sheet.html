@@ -2,7 +2,7 @@
 <app-sheet-frame heading="Pickup address">
   @if (place) {
     <div class="stack">
-      <p role="status" [class]="isRough() ? 'callout saffron' : 'callout'">
+      <p #advice role="status" tabindex="-1" [class]="isRough() ? 'callout saffron' : 'callout'">
         @if (offset(); as moved) {
           You moved the pin {{ moved }}. Confirm when it’s on the door.
         } @else if (!isRough()) {
@@ -14,12 +14,13 @@
         }
       </p>
       <app-pin-picker [start]="place" (moved)="pin.set($event); failure.set(undefined)" />
-      @if (isRough()) {
+      @if (place.precision === 'area') {
         <label class="accept row">
           <input
             #accept
             type="checkbox"
-            [checked]="acceptsRoughPin()"
+            [checked]="acceptsRoughPin() || !isRough()"
+            [disabled]="!isRough()"
             (change)="acceptsRoughPin.set(accept.checked); failure.set(undefined)"
           />
           The pin is close enough

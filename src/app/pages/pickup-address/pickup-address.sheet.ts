@@ -1,4 +1,13 @@
-import { Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  type ElementRef,
+  inject,
+  linkedSignal,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { form, validateStandardSchema } from '@angular/forms/signals';
 import { addressInput } from '#domain/api/me';
 import type { Point } from '#domain/geo';
@@ -40,6 +49,7 @@ export class PickupAddressSheet {
   protected readonly form = form(this.#entry, (path) =>
     validateStandardSchema(path, addressInput.pick({ line: true })),
   );
+  protected readonly advice = viewChild<ElementRef<HTMLElement>>('advice');
   protected readonly found = signal<FoundPlace | undefined>(undefined);
   protected readonly pin = linkedSignal<Point | undefined>(this.found);
   protected readonly acceptsRoughPin = signal(false);
@@ -53,6 +63,8 @@ export class PickupAddressSheet {
 
   constructor() {
     this.#sheets.askBeforeDismissing(() => this.found() !== undefined);
+    // The button that had the focus leaves with the finder.
+    afterRenderEffect(() => this.advice()?.nativeElement.focus());
   }
 
   protected startFrom(place: FoundPlace | undefined): void {

@@ -1,0 +1,156 @@
+import { CLIENT_IDS, startFakeOAuth } from '../server/test/fakes/oauth.ts';
+import { startFakeTwilio, twilioError } from '../server/test/fakes/twilio.ts';
+import { expectAccessible } from './support/accessibility.ts';
+import { test as base, expect } from './support/fixtures.ts';
+import { fakePhone, nativeError } from './support/native.ts';
+import { askForCode, enterCode } from './support/sign-in.ts';
+
+const test = base.extend({
+  // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
+  // eslint-disable-next-line no-empty-pattern
+  vendors: async ({}, use) => {
+    const [twilio, oauth] = await Promise.all([startFakeTwilio(), startFakeOAuth()]);
+    await use({ twilio, oauth });
+    await Promise.all([twilio.stop(), oauth.stop()]);
+  },
+  settings: ({ vendors }, use) => use({ ...vendors.twilio.settings, ...vendors.oauth.settings }),
+});
+
+const continueWith = (page, name) => page.getByRole('button', { name: `Continue with ${name}` });
+const setupHeading = (page) => page.getByRole('heading', { name: 'Say hello' });
+
+/** Stands in for Google's page, which sends its popup back to the app with the tokens. */
+function answerAsGoogle(page, oauth) {
+  return page.context().route('https://accounts.google.com/**', async (route) => {
+    const asked = new URL(route.request().url()).searchParams;
+    const claims = {
+      sub: 'g-1',
+      email: 'ana@gmail.com',
+      aud: asked.get('client_id'),
+      nonce: asked.get('nonce'),
+    };
+    const reply = new URLSearchParams({
+      state: asked.get('state'),
+      access_token: 'google-access-token',
+      id_token: await oauth.idToken('google', claims),
+    });
+    const back = JSON.stringify(`${asked.get('redirect_uri')}#${reply}`);
+    await route.fulfill({
+      contentType: 'text/html',
+      body: `<script>location.replace(${back})</script>`,
+    });
+  });
+}
+
+/** Stands in for Apple's script, whose popup is closed the first time and completed the second. */
+async function answerAsApple(page, oauth) {
+  let attempts = 0;
+  await page.exposeFunction('signInAtApple', async ({ clientId, nonce, redirectURI }) => {
+    if (attempts++ === 0) return undefined;
+    const claims = { sub: 'a-web', email: 'bo@example.com', aud: clientId, nonce };
+    return {
+      id_token: await oauth.idToken('apple', claims),
+      code: oauth.appleCode(claims, redirectURI),
+    };
+  });
+  const body = `window.AppleID = { auth: {
+    init(options) { this.options = options; },
+    async signIn() {
+      const authorization = await signInAtApple(this.options);
+      return authorization ? { authorization } : Promise.reject({ error: 'popup_closed_by_user' });
+    },
+  } };`;
+  await page.route('https://appleid.cdn-apple.com/**', (route) =>
+    route.fulfill({ contentType: 'text/javascript', body }),
+  );
+  return () => attempts;
+}
+
+test('in a browser: when Twilio fails Google is still there, and codes and Apple work', async ({
+  vendors: { twilio, oauth },
+  server,
+  openAs,
+}) => {
+  const page = await openAs(null);
+  twilio.failNext(twilioError(400, 60217));
+  await askForCode(page, 'ana@example.com');
+  await expect(page.getByRole('alert')).toHaveText("Couldn't send code, try again");
+  await expect(page.getByLabel('E-mail')).toHaveValue('ana@example.com');
+  await expectAccessible(page);
+  // The operator is told why. Any other fault in the log still fails the test.
+  const { output } = server;
+  await expect.poll(output).toContain('Twilio answered with error 60217');
+  server.output = () => output().replace(/.*error 60217.*/, '');
+
+  await answerAsGoogle(page, oauth);
+  await continueWith(page, 'Google').tap();
+  await expect(setupHeading(page)).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    'google-access-token',
+  );
+
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await askForCode(page, 'ana@example.com');
+  await expect(page.getByLabel('Code')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Use this code' })).toHaveCount(0);
+  await enterCode(page, twilio.codeSentTo('ana@example.com'));
+
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  const attempts = await answerAsApple(page, oauth);
+  await continueWith(page, 'Apple').tap();
+  await expect.poll(attempts).toBe(1);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await continueWith(page, 'Apple').tap();
+  await expect(setupHeading(page)).toBeVisible();
+  expect(oauth.hasAppleGrant('a-web')).toBe(true);
+});
+
+test('on a phone: backing out is silent, a failure says what to do, and each try has its own nonce', async ({
+  vendors: { oauth },
+  openAs,
+}) => {
+  const iphone = fakePhone('ios');
+  const page = await openAs(null, '/', iphone.options);
+  await continueWith(page, 'Google').tap();
+  await expect
+    .poll(() => iphone.calls('SocialLogin.login'))
+    .toMatchObject([{ options: { forcePrompt: true } }]);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  iphone.script('SocialLogin.login', nativeError('', 'No network'));
+  await continueWith(page, 'Apple').tap();
+  await expect(page.getByRole('alert')).toContainText('Try again, or use your e-mail');
+
+  iphone.script('SocialLogin.login', async ({ options: { nonce } }) => {
+    const claims = { sub: 'a-ios', email: 'cy@example.com', nonce };
+    return {
+      result: {
+        idToken: await oauth.idToken('apple', claims),
+        authorizationCode: oauth.appleCode(claims),
+      },
+    };
+  });
+  await continueWith(page, 'Apple').tap();
+  await expect(setupHeading(page)).toBeVisible();
+  expect(oauth.hasAppleGrant('a-ios')).toBe(true);
+  expect(new Set(iphone.calls('SocialLogin.login').map(({ options }) => options.nonce)).size).toBe(
+    3,
+  );
+  expect(iphone.calls('SocialLogin.initialize')).toMatchObject([
+    { google: { iOSClientId: CLIENT_IDS.googleIos } },
+    { apple: { clientId: CLIENT_IDS.appleIos, redirectUrl: '' } },
+    { apple: { useProperTokenExchange: true } },
+  ]);
+
+  const android = fakePhone('android', {
+    'SocialLogin.login': async ({ options: { nonce } }) => ({
+      result: {
+        responseType: 'online',
+        idToken: await oauth.idToken('google', { sub: 'g-2', email: 'di@gmail.com', nonce }),
+      },
+    }),
+  });
+  const other = await openAs(null, '/', android.options);
+  await continueWith(other, 'Google').tap();
+  await expect(setupHeading(other)).toBeVisible();
+});
