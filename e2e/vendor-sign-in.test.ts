@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { CLIENT_IDS, startFakeOAuth } from '../server/test/fakes/oauth.ts';
 import { startFakeTwilio, twilioError } from '../server/test/fakes/twilio.ts';
 import { expectAccessible } from './support/accessibility.ts';
@@ -20,8 +21,13 @@ const continueWith = (page, name) => page.getByRole('button', { name: `Continue 
 const setupHeading = (page) => page.getByRole('heading', { name: 'Say hello' });
 
 /** Stands in for Google's page, which sends its popup back to the app with the tokens. */
-function answerAsGoogle(page, oauth) {
-  return page.context().route('https://accounts.google.com/**', async (route) => {
+async function answerAsGoogle(page, oauth) {
+  // The popup is slow to start the app, and the plugin asks each second whether it has been closed.
+  await page.context().route('**/main-*.js', async (route) => {
+    if (route.request().frame().page() !== page) await setTimeout(1200);
+    await route.continue();
+  });
+  await page.context().route('https://accounts.google.com/**', async (route) => {
     const asked = new URL(route.request().url()).searchParams;
     const claims = {
       sub: 'g-1',
