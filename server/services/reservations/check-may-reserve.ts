@@ -4,32 +4,27 @@ import { LAPSED_HOLDS } from '#domain/reservation-terms';
 import { countOf } from '#domain/text';
 import { after, HOUR, MINUTE } from '#domain/time';
 import { AppError, notFound } from '../../common/errors.ts';
+import { type Arg, precompile } from '../../db/precompile.ts';
 import type { Trx } from '../../db/schema.ts';
 import { isVisibleListing } from '../listings/visibility.ts';
 
 /** Swiping another dinner lets a hold go just as closing the sheet does. Declines don't count. */
 const LAPSES: EndReason[] = ['expired', 'dismissed', 'replaced'];
 
-/** Refuses a diner who may not hold this dinner now. Gives the hold that they have, if any. */
-export async function checkMayReserve(
-  trx: Trx,
-  dinerId: string,
-  listingId: string,
-  now: Date,
-): Promise<{ hold: { id: string; listingId: string } | null }> {
-  const own = trx.selectFrom('reservations').where('dinerId', '=', dinerId);
-  const { cookId, pausedUntil, lastLapseAt, hold } = await trx
+const selectStanding = precompile((arg: Arg<{ dinerId: string; listingId: string }>, db) => {
+  const own = db.selectFrom('reservations').where('dinerId', '=', arg('dinerId'));
+  return db
     .selectFrom('listings')
     .select([
       'cookId',
-      trx
+      db
         .selectFrom('reservingPauses')
         .select('endsAt')
-        .where('userId', '=', dinerId)
+        .where('userId', '=', arg('dinerId'))
         .as('pausedUntil'),
       own
         .select(sql<Date>`max(least(ended_at, hold_expires_at))`.as('at'))
-        .where('listingId', '=', listingId)
+        .where('listingId', '=', arg('listingId'))
         .where('endReason', 'in', LAPSES)
         .having(({ fn }) => fn.countAll(), '>=', LAPSED_HOLDS.max)
         .as('lastLapseAt'),
@@ -43,9 +38,20 @@ export async function checkMayReserve(
         .where('status', '=', sql.lit('pending_payment'))
         .as('hold'),
     ])
-    .where('id', '=', listingId)
-    .where(isVisibleListing(dinerId))
-    .executeTakeFirstOrThrow(notFound);
+    .where('id', '=', arg('listingId'))
+    .where(isVisibleListing(arg('dinerId')));
+});
+
+/** Refuses a diner who may not hold this dinner now. Gives the hold that they have, if any. */
+export async function checkMayReserve(
+  trx: Trx,
+  dinerId: string,
+  listingId: string,
+  now: Date,
+): Promise<{ hold: { id: string; listingId: string } | null }> {
+  const [standing] = await selectStanding(trx, { dinerId, listingId });
+  if (!standing) throw notFound();
+  const { cookId, pausedUntil, lastLapseAt, hold } = standing;
 
   if (cookId === dinerId) throw new AppError('own_listing');
   refuseUntil(pausedUntil, now, "You've cancelled several paid reservations this week.");

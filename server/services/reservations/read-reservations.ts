@@ -6,6 +6,7 @@ import { canReportProblem } from '#domain/reservation-terms';
 import type { Context } from '../../common/context.ts';
 import { notFound } from '../../common/errors.ts';
 import { pageByTime } from '../../common/paging.ts';
+import { type Arg, precompile } from '../../db/precompile.ts';
 import type { Db, Tables } from '../../db/schema.ts';
 import type { ListingTable } from '../../db/tables/dinners.ts';
 import type { ReservationTable } from '../../db/tables/reservations.ts';
@@ -84,15 +85,19 @@ function toReservation(row: Row, viewerId: string, now: Date): Reservation {
   };
 }
 
+const selectOne = precompile((arg: Arg<{ id: string; viewerId: string }>, db) =>
+  selectReservations(db)
+    .where('reservations.id', '=', arg('id'))
+    .where((eb) => eb.or({ dinerId: arg('viewerId'), 'reservations.cookId': arg('viewerId') })),
+);
+
 export async function getReservation(
   { db, clock }: Context,
   viewerId: string,
   id: string,
 ): Promise<Reservation> {
-  const row = await selectReservations(db)
-    .where('reservations.id', '=', id)
-    .where((eb) => eb.or({ dinerId: viewerId, 'reservations.cookId': viewerId }))
-    .executeTakeFirstOrThrow(notFound);
+  const [row] = await selectOne(db, { id, viewerId });
+  if (!row) throw notFound();
   return toReservation(row, viewerId, clock.now());
 }
 

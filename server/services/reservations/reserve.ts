@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Reservation } from '#domain/api/reservations';
 import { HOLD_DURATION, PICKUP_CODE } from '#domain/reservation-terms';
 import { after } from '#domain/time';
-import { changed, publish } from '../../common/broadcast.ts';
+import { changed } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import type { Trx } from '../../db/schema.ts';
 import { adjustPortions } from '../listings/adjust-portions.ts';
@@ -57,7 +57,13 @@ async function insertHold(
   { listingId, portions }: Wish,
 ): Promise<string> {
   const createdAt = ctx.clock.now();
-  const listing = await adjustPortions(trx, listingId, -portions, createdAt);
+  const listing = await adjustPortions(
+    trx,
+    listingId,
+    -portions,
+    createdAt,
+    changed('reservations', dinerId),
+  );
   const id = randomUUID();
   const status = 'pending_payment';
   const fullTime = after(createdAt, HOLD_DURATION);
@@ -81,6 +87,5 @@ async function insertHold(
       createdAt,
     })
     .execute();
-  await publish(trx, changed('reservations', dinerId));
   return id;
 }
