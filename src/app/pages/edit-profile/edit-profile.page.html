@@ -9,26 +9,7 @@
         </button>
       </p>
     }
-    <app-photo-picker
-      label="Photo"
-      [isRound]="true"
-      [(urls)]="profile.photoUrls().value"
-      [(isBusy)]="isUploading"
-    />
-    <app-text-field
-      label="Name"
-      autocomplete="name"
-      hint="Neighbours see this on your dinners and notes."
-      [field]="profile.displayName"
-      [countTo]="limits.displayName.max"
-    />
-    <app-text-field
-      label="About you"
-      placeholder="What do you love to cook, or to eat?"
-      [field]="profile.bio"
-      [isMultiline]="true"
-      [countTo]="limits.bio.max"
-    />
+    <app-profile-fields [form]="profile" [(isUploading)]="isUploading" />
   </form>
 </ion-content>
 <ion-footer>
