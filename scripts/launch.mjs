@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { HEAP_FLAGS } from './heap-flags.mjs';
 import { findNode, handOver } from './node-runtime.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
@@ -30,4 +31,8 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lockfile) {
   writeFileSync(stamp, lockfile);
 }
 
-handOver({ node: runtime.node, env }, process.argv.slice(2));
+const task = process.argv.slice(2);
+handOver(
+  { node: runtime.node, env },
+  task[0] === 'scripts/start.ts' ? [...HEAP_FLAGS, ...task] : task,
+);

@@ -15,8 +15,9 @@ export async function serve(config: Config): Promise<void> {
     setTimeout(() => process.exit(1), SHUTDOWN_LIMIT).unref();
     stopping ??= stop().then(() => process.exit(0));
   };
-  // `disconnect` means that the launcher which started this process is gone.
-  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect']) process.on(event, shutDown);
+  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(event, shutDown);
+  // The launcher was killed, and whoever did that meant this process.
+  process.on('disconnect', () => process.exit(1));
 
   const announcement = `Home Dinner Sharing is at ${url}`;
   if (isDemo) console.log(`${announcement} (demo: no real money)`);

@@ -16,8 +16,9 @@ export async function serveApp(
 ): Promise<void> {
   await scope.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(config) },
-    // Sign-in popups report back to their opener, and map servers check the referrer's origin.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Google's popup comes back to this app, and any opener policy would cut it from its opener.
+    crossOriginOpenerPolicy: false,
+    // Map servers check the referrer's origin.
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
     strictTransportSecurity: config.MODE === 'live',
   });

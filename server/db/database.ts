@@ -1,6 +1,7 @@
-import { CamelCasePlugin, type Dialect, Kysely } from 'kysely';
+import { type Dialect, Kysely } from 'kysely';
 import type { ConstructorOptions } from 'pg-boss';
 import type { Db, Tables } from './schema.ts';
+import { withSnakeCase } from './snake-case.ts';
 
 export interface Subscriber {
   onMessage: (payload: string) => void;
@@ -17,8 +18,5 @@ export interface Database {
 }
 
 export function createKysely(dialect: Dialect): Db {
-  return new Kysely<Tables>({
-    dialect,
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return new Kysely<Tables>(withSnakeCase(dialect));
 }

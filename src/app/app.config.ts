@@ -25,6 +25,8 @@ export const appConfig: ApplicationConfig = {
     provideBrowserGlobalErrorListeners(),
     provideIonic({
       useSetInputAPI: true,
+      // They act only on Ionic's own inputs, which the app does not use.
+      inputShims: false,
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
       focusManagerPriority: ['heading', 'content'],
     }),
