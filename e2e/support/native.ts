@@ -101,6 +101,8 @@ export function fakePhone(platform: Platform, scripted: Record<string, Answer> =
     script: (name: string, reply: Answer) => void (answers[name] = reply),
     /** Android's Back, which the App plugin sends both to its listeners and to the document. */
     async pressBack() {
+      // Ionic starts to listen only once the page has been idle.
+      await screen.waitForFunction(() => window.hearsBackButton);
       await emit('App.backButton', { canGoBack: true });
       await screen.evaluate(() => document.dispatchEvent(new Event('backbutton')));
     },
@@ -111,6 +113,11 @@ export function fakePhone(platform: Platform, scripted: Record<string, Answer> =
 function installBridge({ platform, methods }) {
   const headers = Object.entries(Object.groupBy(methods, (name) => name.split('.')[0]));
   window.phoneListeners = [];
+  const listen = document.addEventListener.bind(document);
+  document.addEventListener = (type, ...rest) => {
+    window.hearsBackButton ||= type === 'backbutton';
+    listen(type, ...rest);
+  };
   window.CapacitorCustomPlatform = { name: platform };
   window.Capacitor = {
     PluginHeaders: headers.map(([plugin, names]) => ({

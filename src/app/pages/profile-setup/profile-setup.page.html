@@ -23,28 +23,8 @@
       </p>
     </header>
     @if (step() === 1) {
-      <form id="profile" class="stack" novalidate (submit)="saveProfile($event)">
-        <app-photo-picker
-          label="Photo (optional)"
-          [max]="1"
-          [isRound]="true"
-          [(urls)]="form.photoUrls().value"
-          [(isBusy)]="isUploading"
-        />
-        <app-text-field
-          label="Name"
-          autocomplete="given-name"
-          hint="Your first name is plenty."
-          [countTo]="limits.displayName.max"
-          [field]="form.displayName"
-        />
-        <app-text-field
-          label="About you (optional)"
-          placeholder="What do you love to cook, or to eat?"
-          [isMultiline]="true"
-          [countTo]="limits.bio.max"
-          [field]="form.bio"
-        />
+      <form id="profile" novalidate (submit)="saveProfile($event)">
+        <app-profile-fields [form]="form" [(isUploading)]="isUploading" />
       </form>
     } @else {
       <app-place-finder [(place)]="place" />

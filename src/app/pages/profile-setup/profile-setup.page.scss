@@ -4,7 +4,7 @@
   background: var(--ground);
 }
 
-form {
+app-profile-fields {
   --gap: 18px;
 }
 

@@ -1,16 +1,14 @@
 import { Component, type ElementRef, inject, input, signal, viewChild } from '@angular/core';
-import { form, validateStandardSchema } from '@angular/forms/signals';
+import { form } from '@angular/forms/signals';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
 import { NavController } from '@ionic/angular/nav-controller';
-import { profileInput } from '#domain/api/me';
-import { TEXT_LIMITS } from '#domain/limits';
 import { messageOf } from '../../common/api-error';
 import { nextScreen } from '../../common/next-screen';
+import { profileChanges, profileRules, profileValues } from '../../common/profile-form';
 import { submitForm } from '../../common/submit-form';
-import { PhotoPicker } from '../../components/photo-picker';
 import { PlaceFinder } from '../../components/place-finder';
-import { TextField } from '../../components/text-field';
+import { ProfileFields } from '../../components/profile-fields';
 import type { FoundPlace } from '../../interfaces/places';
 import { Account } from '../../services/account';
 import { Api } from '../../services/api';
@@ -21,7 +19,7 @@ import { Session } from '../../services/session';
 /** Two short steps: who you are, then where. The account counts as set up after the second. */
 @Component({
   selector: 'app-profile-setup',
-  imports: [IonContent, IonFooter, PhotoPicker, PlaceFinder, TextField],
+  imports: [IonContent, IonFooter, PlaceFinder, ProfileFields],
   templateUrl: './profile-setup.page.html',
   styleUrl: './profile-setup.page.scss',
 })
@@ -29,33 +27,24 @@ export default class ProfileSetupPage {
   readonly #api = inject(Api);
   readonly #config = inject(ServerConfig).value;
   readonly #navigation = inject(NavController);
-  readonly #user = inject(Session).user();
-  readonly #profile = signal({
-    displayName: this.#user?.displayName ?? '',
-    bio: this.#user?.bio ?? '',
-    photoUrls: this.#user?.photoUrl ? [this.#user.photoUrl] : [],
-  });
+  readonly #profile = profileValues(inject(Session).user());
   readonly #draft = keepDraft(() => 'profile-setup', this.#profile);
 
   readonly next = input<string>();
 
   protected readonly account = inject(Account);
-  protected readonly limits = TEXT_LIMITS;
   protected readonly heading = viewChild.required<ElementRef<HTMLElement>>('heading');
   protected readonly step = signal<1 | 2>(1);
   protected readonly place = signal<FoundPlace | undefined>(undefined);
   protected readonly isUploading = signal(false);
   protected readonly isFinishing = signal(false);
   protected readonly failure = signal<string | undefined>(undefined);
-  protected readonly form = form(this.#profile, (path) => {
-    validateStandardSchema(path.displayName, profileInput.shape.displayName);
-    validateStandardSchema(path.bio, profileInput.shape.bio.unwrap());
-  });
+  protected readonly form = form(this.#profile, profileRules);
 
   protected async saveProfile(event: Event): Promise<void> {
     event.preventDefault();
-    const failure = await submitForm(this.form, async ({ photoUrls, ...words }) => {
-      await this.account.change({ ...words, photoUrl: photoUrls[0] ?? null });
+    const failure = await submitForm(this.form, async (values) => {
+      await this.account.change(profileChanges(values));
       await this.#draft.clear();
       this.goTo(2);
     });
