@@ -1,8 +1,80 @@
+import { join } from 'node:path';
+import { uses } from './common/config.ts';
 import type { Basics, Ports } from './common/context.ts';
-import { moneyPorts } from './wiring/money.ts';
-import { platformPorts } from './wiring/platform.ts';
-import { socialPorts } from './wiring/social.ts';
+import type { Geocoder } from './interfaces/geocoder.ts';
+import type { OAuth } from './interfaces/oauth.ts';
+import { createAirwallexClient } from './providers/airwallex/client.ts';
+import { createAirwallexPayments } from './providers/airwallex/payments.ts';
+import { createAirwallexPayouts } from './providers/airwallex/payouts.ts';
+import { createFcmPush } from './providers/firebase/push.ts';
+import { createGoogleGeocoder } from './providers/google/geocoder.ts';
+import { builtInChat } from './providers/local/chat.ts';
+import { createTownGeocoder } from './providers/local/geocoder/town-geocoder.ts';
+import { createSimulatedPayments } from './providers/local/payments.ts';
+import { createSimulatedPayouts } from './providers/local/payouts.ts';
+import { createPhotoFolder } from './providers/local/photo-folder.ts';
+import { noPush } from './providers/local/push.ts';
+import { createLocalSignInCodes } from './providers/local/sign-in-codes.ts';
+import { createAppleSignIn } from './providers/oauth/apple.ts';
+import { createGoogleSignIn } from './providers/oauth/google.ts';
+import { createPhotoBucket } from './providers/s3/photo-bucket.ts';
+import { createTencentChat } from './providers/tencent/chat.ts';
+import { createTwilioSignInCodes } from './providers/twilio/sign-in-codes.ts';
 
+/** Each port gets its vendor when that vendor's settings are present, and otherwise the embedded side. */
 export function choosePorts(basics: Basics): Ports {
-  return { ...platformPorts(basics), ...moneyPorts(basics), ...socialPorts(basics) };
+  const { config, log } = basics;
+  return {
+    signInCodes: uses(config, 'twilio')
+      ? createTwilioSignInCodes(config)
+      : createLocalSignInCodes(basics),
+    oauth: chooseOAuth(basics),
+    geocoder: chooseGeocoder(basics),
+    photoStore: uses(config, 's3')
+      ? createPhotoBucket(config)
+      : createPhotoFolder(join(config.DATA_DIR, 'photos')),
+    ...chooseMoney(basics),
+    chat: uses(config, 'tencent') ? createTencentChat(config) : builtInChat,
+    push: uses(config, 'fcm') ? createFcmPush(config, log) : noPush,
+  };
+}
+
+function chooseOAuth({ config }: Basics): OAuth {
+  const google = uses(config, 'googleSignIn') ? createGoogleSignIn(config) : undefined;
+  const apple = uses(config, 'apple') ? createAppleSignIn(config) : undefined;
+  return {
+    google,
+    apple,
+    async probe() {
+      await google?.probe();
+      await apple?.probe();
+    },
+  };
+}
+
+function chooseGeocoder({ config, log }: Basics): Geocoder {
+  const towns = createTownGeocoder();
+  if (!uses(config, 'googleGeocoding')) return towns;
+  const google = createGoogleGeocoder(config);
+  return {
+    ...google,
+    // Saving an area needs only a label, and the town's name will do while Google is down.
+    reverse: (point) =>
+      google.reverse(point).catch((err: unknown) => {
+        log.error({ err }, 'The geocoder failed');
+        return towns.reverse(point);
+      }),
+  };
+}
+
+function chooseMoney(basics: Basics): Pick<Ports, 'payments' | 'payouts'> {
+  const { config } = basics;
+  if (!uses(config, 'airwallex')) {
+    return { payments: createSimulatedPayments(basics), payouts: createSimulatedPayouts() };
+  }
+  const client = createAirwallexClient(config);
+  return {
+    payments: createAirwallexPayments(client, config.AIRWALLEX_WEBHOOK_SECRET),
+    payouts: createAirwallexPayouts(client, config.AIRWALLEX_CLIENT_ID),
+  };
 }

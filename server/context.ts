@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { Registry } from 'prom-client';
+import { JOBS, SWEEPS } from './background-work.ts';
 import { choosePorts } from './choose-ports.ts';
 import { type Broadcast, BROADCAST_CHANNEL } from './common/broadcast.ts';
 import { Clock } from './common/clock.ts';
@@ -11,10 +12,6 @@ import { appliedMigrations, migrate } from './db/migrate.ts';
 import { openDatabase } from './db/open-database.ts';
 import { claimInstallation, refuseOtherMode } from './db/installation.ts';
 import { StartupError } from './db/startup-error.ts';
-import { dinnersBackground } from './wiring/dinners-background.ts';
-import { moneyBackground } from './wiring/money-background.ts';
-import { platformBackground } from './wiring/platform-background.ts';
-import { socialBackground } from './wiring/social-background.ts';
 
 export interface OpenContext {
   ctx: Context;
@@ -35,12 +32,7 @@ export async function openContext(config: Config): Promise<OpenContext> {
   const log = createLogger(config);
   const database = await openDatabase(config, log);
   const { db } = database;
-  const background = [platformBackground, dinnersBackground, moneyBackground, socialBackground];
-  const jobs = new JobQueue(
-    database.bossOptions,
-    background.flatMap((part) => part.jobs),
-    log,
-  );
+  const jobs = new JobQueue(database.bossOptions, JOBS, log);
   const close = async (): Promise<void> => {
     await jobs.close();
     await database.close();
@@ -69,7 +61,7 @@ export async function openContext(config: Config): Promise<OpenContext> {
       ...basics,
       ...choosePorts(basics),
       jobs,
-      sweeps: background.flatMap((part) => part.sweeps),
+      sweeps: SWEEPS,
       stopping: stopping.signal,
       broadcasts,
       metrics: new Registry(),

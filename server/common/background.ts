@@ -1,15 +1,10 @@
 import { setMaxListeners } from 'node:events';
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#domain/time';
-import type { Context, Sweep } from './context.ts';
+import type { Context } from './context.ts';
 import type { JobFor } from './job-queue.ts';
 
 export type Job<Data extends object> = JobFor<Context, Data>;
-
-export interface Background {
-  jobs: Job<object>[];
-  sweeps: Sweep[];
-}
 
 const JOB_POLL_INTERVAL = SECOND;
 

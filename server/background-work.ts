@@ -1,0 +1,56 @@
+import type { Job } from './common/background.ts';
+import type { Sweep } from './common/context.ts';
+import { messagePushJob } from './services/chat/push-message.ts';
+import { forgetRelayedMessages } from './services/chat/relayed-messages.ts';
+import { recallJob } from './services/chat/remove-message.ts';
+import { chatAccountJob, chatBlockJob } from './services/chat/sync-accounts.ts';
+import { sampleDinners } from './services/demo/post-sample-dinners.ts';
+import { payCooks } from './services/earnings/pay-cooks.ts';
+import { releaseEarnings } from './services/earnings/release-earnings.ts';
+import { syncPayoutJob } from './services/earnings/sync-payout.ts';
+import { deleteExpiredRows } from './services/housekeeping/delete-expired-rows.ts';
+import { eraseOrphanedPhotos } from './services/housekeeping/erase-orphaned-photos.ts';
+import { revokeAppleGrant } from './services/identities/erase-identities.ts';
+import { closeListings } from './services/listings/close-listings.ts';
+import { tellFollowers } from './services/listings/tell-followers.ts';
+import { forgetOldNotices } from './services/notices/forget-old-notices.ts';
+import { newDinnerPushJob, noticePushJob } from './services/notices/push-notice.ts';
+import { expireHolds } from './services/payments/expire-holds.ts';
+import { reconcile, reconcileDisputes } from './services/payments/reconcile.ts';
+import { syncPaymentJob } from './services/payments/sync-payment.ts';
+import { syncRefundJob } from './services/payments/sync-refund.ts';
+import { removePhotoFiles } from './services/photos/photo-files.ts';
+import { markNoShows } from './services/reservations/mark-no-shows.ts';
+import { remindDiners } from './services/reservations/remind-diners.ts';
+
+export const JOBS: Job<object>[] = [
+  syncPaymentJob,
+  syncRefundJob,
+  syncPayoutJob,
+  tellFollowers,
+  noticePushJob,
+  newDinnerPushJob,
+  messagePushJob,
+  chatAccountJob,
+  chatBlockJob,
+  recallJob,
+  removePhotoFiles,
+  revokeAppleGrant,
+];
+
+/** In the order in which one jump of the demo's clock should meet them. */
+export const SWEEPS: Sweep[] = [
+  sampleDinners,
+  closeListings,
+  expireHolds,
+  remindDiners,
+  markNoShows,
+  reconcileDisputes,
+  releaseEarnings,
+  payCooks,
+  reconcile,
+  forgetOldNotices,
+  forgetRelayedMessages,
+  deleteExpiredRows,
+  eraseOrphanedPhotos,
+];

@@ -1,0 +1,58 @@
+import { ApplicationRef, inject, Injector, isDevMode } from '@angular/core';
+import { NavigationEnd, Router } from '@angular/router';
+import { Capacitor } from '@capacitor/core';
+import { delay, first } from 'rxjs';
+import { SECOND } from '#domain/time';
+import { Account } from './services/account';
+import { ServerConfig } from './services/server-config';
+import { Session } from './services/session';
+import { UpcomingReservations } from './services/upcoming-reservations';
+
+// On the web these wait, so that the first screen has the network to itself.
+const MESSAGING_DELAY = 1.5 * SECOND;
+const SERVICE_WORKER_DELAY = 3 * SECOND;
+
+/** Starts what must run whichever screens are opened. The first screen waits only for saved state. */
+export function startApp(): Promise<unknown> {
+  const injector = inject(Injector);
+  inject(Account);
+  inject(UpcomingReservations);
+  if (Capacitor.isNativePlatform()) void startPhone(injector);
+  else registerServiceWorker();
+  startMessagingOnceSignedIn(injector);
+  return Promise.all([inject(Session).restore(), inject(ServerConfig).restore()]);
+}
+
+async function startPhone(injector: Injector): Promise<void> {
+  if (Capacitor.getPlatform() === 'android') {
+    void import('./services/camera-recovery').then(({ CameraRecovery }) =>
+      injector.get(CameraRecovery).resume(),
+    );
+  }
+  const { PhoneShell } = await import('./services/phone-shell');
+  injector.get(PhoneShell).start();
+}
+
+function registerServiceWorker(): void {
+  if (!('serviceWorker' in navigator) || isDevMode()) return;
+  const register = (): void =>
+    void navigator.serviceWorker.register('service-worker.js').catch(console.warn);
+  void inject(ApplicationRef)
+    .whenStable()
+    .then(() => setTimeout(register, SERVICE_WORKER_DELAY));
+}
+
+function startMessagingOnceSignedIn(injector: Injector): void {
+  const { user } = inject(Session);
+  inject(Router)
+    .events.pipe(
+      first((event) => event instanceof NavigationEnd && user()?.isSetUp === true),
+      delay(Capacitor.isNativePlatform() ? 0 : MESSAGING_DELAY),
+    )
+    .subscribe(() => {
+      import('./services/stay-in-touch').then(
+        ({ stayInTouch }) => stayInTouch(injector),
+        console.warn,
+      );
+    });
+}
