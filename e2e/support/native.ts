@@ -145,7 +145,7 @@ function installBridge({ platform, methods }) {
   // `openAs` signs in as a browser does, and a phone keeps that token in its keychain instead.
   if (location.protocol !== 'http:') return;
   const prefixedKey = 'capacitor-storage_token';
-  const data = localStorage.getItem(prefixedKey);
-  localStorage.removeItem(prefixedKey);
+  const data = JSON.parse(localStorage.getItem('CapacitorStorage.token'));
+  localStorage.removeItem('CapacitorStorage.token');
   if (data) void window.callPhone('SecureStorage.internalSetItem', { prefixedKey, data });
 }

@@ -4,7 +4,7 @@ import type { Client } from '../../server/test/support/client.ts';
 export async function signedInState(person: Client) {
   const config = await person.call('GET /config');
   const stored = {
-    'capacitor-storage_token': person.token,
+    'CapacitorStorage.token': JSON.stringify(person.token),
     'CapacitorStorage.user': JSON.stringify(await person.call('GET /me')),
     'CapacitorStorage.config': JSON.stringify({
       config,

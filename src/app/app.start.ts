@@ -3,6 +3,7 @@ import { NavigationEnd, Router } from '@angular/router';
 import { Capacitor } from '@capacitor/core';
 import { delay, first } from 'rxjs';
 import { SECOND } from '#domain/time';
+import { Feed } from './pages/tonight/feed';
 import { Account } from './services/account';
 import { ServerConfig } from './services/server-config';
 import { Session } from './services/session';
@@ -20,7 +21,12 @@ export function startApp(): Promise<unknown> {
   if (Capacitor.isNativePlatform()) void startPhone(injector);
   else registerServiceWorker();
   startMessagingOnceSignedIn(injector);
-  return Promise.all([inject(Session).restore(), inject(ServerConfig).restore()]);
+  const feed = inject(Feed).list;
+  // Asked for now, the dinners travel while the first screen is being built.
+  const signedIn = inject(Session)
+    .restore()
+    .then(() => void feed.refresh());
+  return Promise.all([signedIn, inject(ServerConfig).restore()]);
 }
 
 async function startPhone(injector: Injector): Promise<void> {

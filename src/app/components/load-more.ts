@@ -4,6 +4,7 @@ import type { PagedQuery } from '../interfaces/query';
 /** Fetches the next page as it nears the screen. The button is for keyboards, and after a failure. */
 @Component({
   selector: 'app-load-more',
+  host: { '[class.failed]': 'list().failure()' },
   template: `<button type="button" class="button plain wide" (click)="load()">
     {{ label() }}
   </button>`,
@@ -17,6 +18,10 @@ import type { PagedQuery } from '../interfaces/query';
     }
     button {
       visibility: visible;
+    }
+    // Unseen, it does not jump when the next page pushes it down.
+    :host(:not(.failed)) button:not(:focus-visible) {
+      opacity: 0;
     }
   `,
 })

@@ -39,8 +39,8 @@ export class RemoteValue<Value> implements Query<Value> {
     const key = computed(source.key);
     const connection = inject(Connection);
     effect(() => {
-      const wanted = key();
-      untracked(() => this.#startAfresh(wanted));
+      key();
+      untracked(() => this.#followKey());
     });
     effect(() => {
       if (connection.isOnline() && untracked(this.failure)) void this.refresh();
@@ -52,6 +52,7 @@ export class RemoteValue<Value> implements Query<Value> {
   }
 
   refresh(): Promise<void> {
+    untracked(() => this.#followKey());
     return (this.#waitingRefresh ??= this.fetchInTurn((shown) => {
       this.#waitingRefresh = undefined;
       return this.#source.fetch(shown);
@@ -83,7 +84,9 @@ export class RemoteValue<Value> implements Query<Value> {
     }));
   }
 
-  #startAfresh(key: string | undefined): void {
+  #followKey(): void {
+    const key = this.#source.key();
+    if (key === this.#key) return;
     this.#key = key;
     this.#queue = Promise.resolve();
     this.#waitingRefresh = undefined;

@@ -1,8 +1,14 @@
 import { computed, Injectable, signal } from '@angular/core';
-import { SecureStorage } from '@aparajita/capacitor-secure-storage';
 import type { SignedIn } from '#domain/api/auth';
 import type { User } from '#domain/api/me';
-import { readStored, removeStored, storedKeys, writeStored } from './device-storage';
+import {
+  readStored,
+  readToken,
+  removeStored,
+  storedKeys,
+  writeStored,
+  writeToken,
+} from './device-storage';
 
 /** Who is signed in on this device, and what the device keeps for them. */
 @Injectable({ providedIn: 'root' })
@@ -18,17 +24,14 @@ export class Session {
 
   async restore(): Promise<void> {
     // The Keychain outlives the app on iOS, so a token counts only beside its user.
-    const [token, user] = await Promise.all([
-      SecureStorage.getItem('token'),
-      readStored<User>('user'),
-    ]);
+    const [token, user] = await Promise.all([readToken(), readStored<User>('user')]);
     if (!token || !user) return;
     this.#token.set(token);
     this.#user.set(user);
   }
 
   async begin({ token, user }: SignedIn): Promise<void> {
-    await SecureStorage.setItem('token', token);
+    await writeToken(token);
     this.#token.set(token);
     await this.setUser(user);
   }
@@ -57,7 +60,7 @@ export class Session {
   async end(next?: SignedIn): Promise<void> {
     this.#isEnding = true;
     await removeStored(await storedKeys('account/'));
-    await (next ? SecureStorage.setItem('token', next.token) : SecureStorage.removeItem('token'));
+    await writeToken(next?.token);
     await writeStored('user', next?.user);
     location.replace('/');
   }

@@ -11,7 +11,7 @@ const MIN_REFETCH_PAUSE = 2 * SECOND;
 const REFETCH_PAUSE_PER_CARD = SECOND / 10;
 
 /** Tonight's dinners for the viewer's area, radius and choice of cooks, kept up to date. */
-@Injectable()
+@Injectable({ providedIn: 'root' })
 export class Feed {
   readonly #user = inject(Session).user;
   readonly #live = inject(LiveUpdates);
@@ -24,7 +24,7 @@ export class Feed {
     friendsOnly: this.friendsOnly(),
   }));
   readonly list = pagedQuery('GET /listings', {
-    input: () => ({ query: this.filter() }),
+    input: () => (this.#user()?.isSetUp ? { query: this.filter() } : undefined),
     refreshOn: ['follows'],
   });
 

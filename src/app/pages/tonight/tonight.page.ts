@@ -14,6 +14,7 @@ import { ServerConfig } from '../../services/server-config';
 import { Session } from '../../services/session';
 import { Sheets } from '../../services/sheets';
 import type * as Reserve from '../reserve/reserve.sheet';
+import { drawGradually } from './draw-gradually';
 import { Feed } from './feed';
 import { FeedControls } from './feed-controls';
 import { FeedMap } from './feed-map';
@@ -38,7 +39,7 @@ const PREFETCH_DELAY = 3 * SECOND;
     PullToRefresh,
     QueryState,
   ],
-  providers: [Feed, SearchArea],
+  providers: [SearchArea],
   templateUrl: './tonight.page.html',
   styleUrl: './tonight.page.scss',
 })
@@ -46,7 +47,7 @@ export default class TonightPage {
   readonly #sheets = inject(Sheets);
   readonly #dialogs = inject(Dialogs);
 
-  protected readonly list = inject(Feed).list;
+  protected readonly list = drawGradually(inject(Feed).list);
   protected readonly user = inject(Session).user;
   protected readonly now = inject(ServerConfig).now;
   protected readonly isOnline = inject(Connection).isOnline;

@@ -1,0 +1,29 @@
+import { computed, effect, signal } from '@angular/core';
+import type { PagedQuery } from '../../interfaces/query';
+
+const FIRST_BATCH = 3;
+const BATCH = 6;
+
+/**
+ * The same list, growing by a few items a frame. On a slow phone a whole page of cards would hold
+ * back the first of them, and stall a scroll. Call it in an injection context.
+ */
+export function drawGradually<Item>(list: PagedQuery<Item>): PagedQuery<Item> {
+  const drawn = signal(FIRST_BATCH);
+  const isWhole = computed(() => drawn() >= list.items().length);
+  effect((onCleanup) => {
+    const count = Math.max(FIRST_BATCH, Math.min(list.items().length, drawn() + BATCH));
+    // A timer set in a frame runs once that frame has been painted.
+    const frame = requestAnimationFrame(() => setTimeout(() => drawn.set(count)));
+    onCleanup(() => cancelAnimationFrame(frame));
+  });
+  return {
+    value: list.value,
+    failure: list.failure,
+    items: computed(() => list.items().slice(0, drawn())),
+    hasMore: computed(() => isWhole() && list.hasMore()),
+    refresh: () => list.refresh(),
+    loadMore: () => list.loadMore(),
+    update: (change) => list.update(change),
+  };
+}
