@@ -1,3 +1,5 @@
+import { countOf } from '#domain/text';
+
 const RING_COUNT = 3;
 
 /** The radii of the rings around an area's centre, which give a sense of distance with no tiles. */
@@ -9,7 +11,7 @@ export function ringsMetres(radiusKm: number): number[] {
 }
 
 export function dinnersLabel(count: number): string {
-  return count === 1 ? '1 dinner' : `${count} dinners`;
+  return countOf(count, 'dinner');
 }
 
 /** A pin or a cluster, the same on either map: a bowl for one dinner, else their number. */

@@ -3,7 +3,8 @@ import { ApiError, messageOf } from './api-error';
 
 /**
  * Validates a form and runs its action once. The server's message for an input goes beside that
- * field; any other failure is returned, for the page to show, and leaves the form free to retry.
+ * field, if it has a control. Any other failure is returned, for the page to show, and leaves the
+ * form free to retry.
  */
 export async function submitForm<Model extends object>(
   form: FieldTree<Model>,
@@ -19,7 +20,8 @@ export async function submitForm<Model extends object>(
       const named = Object.entries(error instanceof ApiError ? error.fields : {});
       const beside = named.flatMap(([name, message]): ValidationError.WithOptionalFieldTree[] => {
         const fieldTree = fields[name];
-        return fieldTree ? [{ kind: 'server', message, fieldTree }] : [];
+        const isShown = fieldTree && fieldTree().formFieldBindings().length > 0;
+        return isShown ? [{ kind: 'server', message, fieldTree }] : [];
       });
       if (beside.length === 0) failure = messageOf(error);
       return beside;

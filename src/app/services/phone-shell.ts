@@ -39,8 +39,7 @@ export class PhoneShell {
 
   async #openLink(url: string): Promise<void> {
     const listingId = /^https:\/\/[^/]+\/dinners\/([\w-]+)/.exec(url)?.[1];
-    if (!listingId) return;
-    await this.#sheets.close();
+    if (!listingId || !(await this.#sheets.closeAll())) return;
     await this.#navigation.navigateForward(links.dinner(listingId));
   }
 }

@@ -6,6 +6,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { ellipsisHorizontal } from 'ionicons/icons';
 import type { Profile } from '#domain/api/people';
 import { links } from '#domain/links';
+import { hasCode } from '../../common/api-error';
 import { FollowButton } from '../../components/follow-button';
 import { MenuRow } from '../../components/menu-row';
 import { PageHeader } from '../../components/page-header';
@@ -69,6 +70,8 @@ export default class ProfilePage {
     input: () => ({ params: this.#params() }),
     refreshOn: ['follows', 'me'],
   });
+  /** Perhaps by a block, which must not put them beyond a report. */
+  protected readonly isHidden = computed(() => hasCode(this.profile.failure(), 'not_found'));
   protected readonly tonight = pagedQuery('GET /users/:id/listings', {
     input: () => ({ params: this.#params(), query: { when: 'live' as const } }),
     refreshOn: ['listings', 'reservations'],
@@ -87,14 +90,16 @@ export default class ProfilePage {
     this.sharedLimit.set(this.shared.items().length);
   }
 
+  protected async report(): Promise<void> {
+    await this.#sheets.open(ReportSheet, { targetType: 'user', targetId: this.id() });
+  }
+
   protected async openMenu(person: Profile): Promise<void> {
     const choice = await this.#dialogs.choose(person.displayName, [
       { text: 'Report', value: 'report' },
       { text: 'Block', value: 'block', isDestructive: true },
     ]);
-    if (choice === 'report') {
-      await this.#sheets.open(ReportSheet, { targetType: 'user', targetId: person.id });
-    }
+    if (choice === 'report') await this.report();
     if (choice === 'block' && (await this.#blocks.block(person))) {
       await this.#navigation.navigateBack('/tabs/foodies');
     }

@@ -56,6 +56,7 @@ import { ReservationStatus } from './reservation-status';
   `,
 })
 export default class ReservationPage {
+  readonly #router = inject(Router);
   readonly #sheets = inject(Sheets);
 
   readonly id = input.required<string>();
@@ -88,16 +89,24 @@ export default class ReservationPage {
   });
 
   constructor() {
-    const router = inject(Router);
     effect(() => {
       const reservation = this.reservation();
       if (!reservation || reservation.dinerId === this.user()?.id) return;
-      void router.navigateByUrl(links.myListing(reservation.listingId), { replaceUrl: true });
+      void this.#router.navigateByUrl(links.myListing(reservation.listingId), { replaceUrl: true });
     });
   }
 
-  protected async finishPaying({ dinner, portions }: Reservation): Promise<void> {
+  /** A decline, or a hold that ran out, means that the payment belongs to a new reservation. */
+  protected async finishPaying({ dinner, portions, createdAt }: Reservation): Promise<void> {
     await this.#sheets.open(ReserveSheet, { dinner, portions });
+    const successor = this.upcoming
+      .items()
+      .find(
+        (other) =>
+          other.confirmedAt && other.listingId === dinner.id && other.createdAt > createdAt,
+      );
+    if (!successor) return;
+    await this.#router.navigateByUrl(links.reservation(successor.id), { replaceUrl: true });
   }
 
   protected async cancel(reservation: Reservation): Promise<void> {

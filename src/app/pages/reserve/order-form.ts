@@ -13,12 +13,14 @@ import { type Allergen, allergensToWarnOf, newAllergens } from '#domain/allergen
 import type { DinnerSummary } from '#domain/api/listings';
 import { RESERVATION_PORTIONS } from '#domain/limits';
 import { type PickupSlot, pickupSlots } from '#domain/pickup-slots';
+import { countOf } from '#domain/text';
 import { listAllergens } from '../../common/allergen-names';
 import { MoneyPipe } from '../../common/money.pipe';
 import { AllergenChips } from '../../components/allergen-chips';
 import { CancellationTerms } from '../../components/cancellation-terms';
 import { Stepper } from '../../components/stepper';
 import { Session } from '../../services/session';
+import { UpcomingReservations } from '../../services/upcoming-reservations';
 import { CardField } from './card-field';
 import { Checkout } from './checkout';
 import { SlotPicker } from './slot-picker';
@@ -52,6 +54,7 @@ import { SlotPicker } from './slot-picker';
   `,
 })
 export class OrderForm {
+  readonly #upcoming = inject(UpcomingReservations).list.items;
   readonly #user = inject(Session).user;
 
   readonly dinner = input.required<DinnerSummary>();
@@ -74,6 +77,14 @@ export class OrderForm {
   );
   protected readonly hasTriedToPay = signal(false);
 
+  /** Someone who missed their confirmation would otherwise pay for the same dinner again. */
+  protected readonly alreadyPaidFor = computed(() => {
+    const ownId = this.checkout.reservation()?.id;
+    const portions = this.#upcoming()
+      .filter(({ id, listingId }) => id !== ownId && listingId === this.dinner().id)
+      .reduce((total, other) => total + (other.confirmedAt ? other.portions : 0), 0);
+    return portions > 0 ? countOf(portions, 'portion') : undefined;
+  });
   protected readonly maxPortions = computed(() => {
     const held = this.checkout.isHeld() ? (this.checkout.reservation()?.portions ?? 0) : 0;
     return Math.min(RESERVATION_PORTIONS.max, held + this.dinner().portionsLeft);
