@@ -19,13 +19,13 @@ export async function checkDeletion(db: Db, userId: string, now: Date): Promise<
 }
 
 async function dinnersToServe(db: Db, cookId: string, now: Date): Promise<Blocker[]> {
-  const isAwaited = sql`listings.id in (
-    select listing_id from reservations where cook_id = ${cookId} and status = 'confirmed')`;
+  const isLiveOrAwaited = sql<boolean>`listings.id in (
+    select id from listings where cook_id = ${cookId} and ${isLiveAt(now)}
+    union select listing_id from reservations where cook_id = ${cookId} and status = 'confirmed')`;
   const dinners = await db
     .selectFrom('listings')
     .select(['id', dishName, isLiveAt(now).as('isLive')])
-    .where('cookId', '=', cookId)
-    .where(sql<boolean>`(${isLiveAt(now)} or ${isAwaited})`)
+    .where(isLiveOrAwaited)
     .orderBy('pickupStart')
     .execute();
   return dinners.map(({ id, dishName, isLive }) => ({

@@ -21,6 +21,8 @@ export function deleteAccount(
   { giveUpEarnings }: { giveUpEarnings: boolean },
 ): Promise<void> {
   return ctx.db.transaction().execute(async (trx) => {
+    // One deletion at a time: two friends' would erase the rows they share in opposite orders.
+    await sql`select pg_advisory_xact_lock(hashtext('delete account'))`.execute(trx);
     await lockCaller(trx, userId);
     await requireDeletable(ctx, trx, userId, giveUpEarnings);
     await cancelAllOf(ctx, trx, userId);

@@ -27,14 +27,19 @@ export async function eraseCooking(trx: Trx, cookId: string): Promise<void> {
   const aboutTheirDinners = sql<boolean>`(user_id, link) in (
     select diner_id, ${links.reservation('')} || reservations.id
     from listings join reservations on listing_id = listings.id where listings.cook_id = ${cookId})`;
+  // An unread cancellation stays, or a diner would still come to the door.
+  const isStillNeeded = sql<boolean>`(kind = 'allergen' or (kind = 'cancellation' and read_at is null))`;
   await trx
     .deleteFrom('notices')
     .where(aboutTheirDinners)
-    .where('kind', '<>', 'allergen')
+    .where(({ not }) => not(isStillNeeded))
     .execute();
   await trx
     .updateTable('notices')
-    .set({ title: 'Allergen alert' })
+    .set({
+      title: sql`case kind when 'allergen' then 'Allergen alert' else 'Your dinner is cancelled' end`,
+      actorId: null,
+    })
     .where(aboutTheirDinners)
     .execute();
 }

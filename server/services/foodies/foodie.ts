@@ -8,10 +8,13 @@ export type FoodieQuery = SelectQueryBuilder<Tables, 'users', Foodie>;
 /** Everyone whom the viewer may see. */
 export function selectFoodies(db: Db, viewerId: string): FoodieQuery {
   const id = sql.ref<string>('users.id');
+  // As a bare `exists`, the planner would hash all of a popular cook's followers for each page.
+  const isFollowed = sql<boolean>`(select ${follows(viewerId, id)})`;
+  const followsYou = sql<boolean>`(select ${follows(id, viewerId)})`;
   return db
     .selectFrom('users')
     .select(['users.id', 'displayName', 'photoUrl', 'isSample', 'bio', 'areaLabel'])
-    .select([follows(viewerId, id).as('isFollowed'), follows(id, viewerId).as('followsYou')])
+    .select([isFollowed.as('isFollowed'), followsYou.as('followsYou')])
     .where(isVisibleUser(viewerId));
 }
 

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { MAX_PHOTO_BYTES } from '#domain/photos';
 import { HOUR } from '#domain/time';
 import type { Context } from '../../common/context.ts';
-import { AppError, notFound } from '../../common/errors.ts';
+import { AppError } from '../../common/errors.ts';
 import { countUse, type RateLimit } from '../../common/rate-limiter.ts';
-import { isVisibleUser } from '../people/visibility.ts';
+import { requireVisibleUser } from '../people/require-visible.ts';
 import { renderPhoto } from './render-photo.ts';
 import { storePhoto } from './store-photo.ts';
 
@@ -25,14 +25,7 @@ export async function uploadPhoto(
   sharedWith?: string,
 ): Promise<{ url: string }> {
   requireWithinLimit(Number(upload.headers['content-length']));
-  if (sharedWith) {
-    await ctx.db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', sharedWith)
-      .where(isVisibleUser(ownerId))
-      .executeTakeFirstOrThrow(notFound);
-  }
+  if (sharedWith) await requireVisibleUser(ctx.db, ownerId, sharedWith);
   await countUse(ctx, PHOTOS_PER_USER, ownerId);
   // Uploads wait for their turn on disk, so that a burst of them takes no memory.
   await using folder = await mkdtempDisposable(join(tmpdir(), 'dinner-upload-'));

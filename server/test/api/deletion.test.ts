@@ -167,3 +167,31 @@ test('an unpaid hold is let go, and writes that race the deletion leave nothing'
     4,
   );
 });
+
+test('a diner still hears that dinner is off when its cook cancels and leaves at once', async () => {
+  const [cook, diner] = [await aCook(server), await aDiner(server)];
+  await diner.call('PUT /session/push-token', { body: { token: diner.id } });
+  const listing = await aListing(cook);
+  await aReservation(diner, listing);
+  await cook.call('POST /listings/:id/cancel', { params: { id: listing.id } });
+  await cook.call('DELETE /me');
+  fcm.outage = undefined;
+  await server.runDue();
+
+  const title = 'Your dinner is cancelled';
+  expect((await diner.call('GET /notices')).items).toMatchObject([{ title, isRead: false }]);
+  const pushes = fcm.pushes.filter(({ token }) => token === diner.id);
+  expect(pushes.map(({ notification }) => notification.title)).toContain(title);
+});
+
+test('friends can delete their accounts at the same moment', async () => {
+  for (let round = 0; round < 4; round++) {
+    const [ana, ben] = [await aDiner(server), await aDiner(server)];
+    await ana.call('POST /conversations/:userId/messages', {
+      params: { userId: ben.id },
+      body: { clientId: randomUUID(), text: 'Shall we both leave?' },
+    });
+    const replies = await Promise.all([ana, ben].map((user) => user.request('DELETE /me')));
+    expect(replies).toMatchObject([{ status: 204 }, { status: 204 }]);
+  }
+});

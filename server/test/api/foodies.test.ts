@@ -22,7 +22,7 @@ test('search ignores case and accents, takes symbols literally and puts starts f
     '100%_ rye',
     '1000 Ryes',
   ];
-  for (const name of [...names, 'Back\\slash', '王小明', 'Ольга', ...long]) {
+  for (const name of [...names, 'Back\\slash', '王小明', 'Ольга', 'Κώστας', ...long]) {
     await aDiner(server, { name });
   }
   await signIn(server);
@@ -36,6 +36,7 @@ test('search ignores case and accents, takes symbols literally and puts starts f
   expect(await find('k\\s')).toEqual(['Back\\slash']);
   expect(await find('小明')).toEqual(['王小明']);
   expect(await find('ОЛЬ')).toEqual(['Ольга']);
+  expect(await find('ΚΩΣ')).toEqual(['Κώστας']);
   expect(await find(family)).toEqual(long);
   for (const q of ['', 'New neighbour', "'; --", '\u0301']) expect(await find(q)).toEqual([]);
 });

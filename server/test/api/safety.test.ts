@@ -53,6 +53,18 @@ test('a block removes follows, notices and the chat, and unblocking brings back 
   expect((await ana.call('GET /follows')).items).toEqual([]);
 });
 
+test('blocking back shows nothing of whoever blocked first', async () => {
+  const [ana, ben] = [await aDiner(server, { name: 'Ana' }), await aDiner(server, { name: 'Ben' })];
+  await ana.call('PUT /blocks/:userId', on(ben));
+  await ana.call('PATCH /me', { body: { displayName: 'Anya', photoUrl: await aPhotoUrl(ana) } });
+  await ben.call('PUT /blocks/:userId', on(ana));
+
+  expect((await ana.call('GET /blocks')).items).toMatchObject([{ displayName: 'Ben' }]);
+  expect((await ben.call('GET /blocks')).items).toMatchObject([
+    { id: ana.id, displayName: 'Unavailable neighbour', photoUrl: null },
+  ]);
+});
+
 test("a cook's block refunds the diner, even late, and tells them not to come", async () => {
   const [cook, diner] = [await aCook(server), await aDiner(server)];
   const reservation = await aReservation(diner, await aListing(cook));
