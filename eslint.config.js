@@ -18,7 +18,11 @@ export default defineConfig(
   {
     files: ['**/*.{ts,js,mjs}'],
     extends: [js.configs.recommended, ts.configs.strict, ts.configs.stylistic],
-    rules: { eqeqeq: 'error', 'no-undef': 'off' },
+    rules: {
+      eqeqeq: 'error',
+      'no-undef': 'off',
+      '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
+    },
   },
   {
     files: ['**/*.ts'],
@@ -29,7 +33,6 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
-      '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
       // It takes `({ ref }) => …`, which is how Kysely is written, for a method losing its object.
       '@typescript-eslint/unbound-method': 'off',
     },

@@ -46,7 +46,9 @@ export function postgresBinDir(): string {
   // Debian keeps `initdb` off PATH, and may have the client tools without the server.
   const installed = (): string | undefined =>
     [
-      spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).output?.[1]?.trim() ?? '',
+      findOnPath('pg_config')
+        ? execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim()
+        : '',
       join(findOnPath('initdb') ?? '', '..'),
     ].find((folder) => existsSync(join(folder, 'initdb')));
   return (

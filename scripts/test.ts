@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { ROOT, runTool } from './run-tool.ts';
 import { aptInstall, findChromium } from './system-tools.ts';
 
-const STEPS: Record<string, () => void | Promise<unknown>> = {
+const STEPS: Record<string, () => unknown> = {
   format: () => runTool('prettier', ['--check', '--log-level=warn', '.']),
   // The app's types and templates are checked by its build.
   types: () => runTool('tsc', ['-p', 'tsconfig.server.json']),

@@ -14,8 +14,9 @@ import { serveApp } from './common/serve-app.ts';
 import { allRoutes } from './routes/all.ts';
 
 export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = ctx.log;
   const app = Fastify({
-    loggerInstance: ctx.log as FastifyBaseLogger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: replyWithError,

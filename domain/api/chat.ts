@@ -34,7 +34,7 @@ export const messageInput = z
   })
   .refine((input) => input.text ?? input.photoUrl, {
     path: ['text'],
-    message: 'Write something or add a photo.',
+    error: 'Write something or add a photo.',
   });
 export type MessageInput = z.output<typeof messageInput>;
 

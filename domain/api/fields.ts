@@ -72,9 +72,7 @@ export function setOf<Item extends z.ZodType>(item: Item, message?: string): z.Z
 }
 
 /** A number in a query string, which the typed client gives as a number. */
-export function queryNumber<Schema extends z.ZodType<number, number>>(
-  schema: Schema,
-): z.ZodType<number, number | string> {
+export function queryNumber(schema: z.ZodType<number, number>): z.ZodType<number, number | string> {
   return z.preprocess(
     (value: number | string) => (typeof value === 'string' && value.trim() ? Number(value) : value),
     schema,

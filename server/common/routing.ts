@@ -52,7 +52,7 @@ export function createRouter(app: FastifyInstance, ctx: Context): Route {
     const bytes = endpoint.body instanceof z.ZodType ? undefined : endpoint.body;
 
     app.register((scope) => {
-      if (bytes) acceptBytes(scope, bytes);
+      if (bytes) acceptBytes(scope, bytes.streamed);
       scope.route({
         method,
         url: `/api${path}`,
@@ -79,10 +79,7 @@ export function createRouter(app: FastifyInstance, ctx: Context): Route {
   };
 }
 
-function acceptBytes(
-  scope: FastifyInstance,
-  { streamed }: { streamed?: true; maxBytes: number },
-): void {
+function acceptBytes(scope: FastifyInstance, streamed = false): void {
   scope.removeAllContentTypeParsers();
   if (streamed) scope.addContentTypeParser('*', (_request, _unread, done) => done(null));
   else

@@ -14,7 +14,7 @@ export async function submitForm<Model extends object>(
   let failure: string | undefined;
   await submit(form, async () => {
     try {
-      await action(form().value() as Model);
+      await action(form().value());
       return undefined;
     } catch (error) {
       const named = Object.entries(error instanceof ApiError ? error.fields : {});

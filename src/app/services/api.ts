@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { Subject } from 'rxjs';
 import type { EndpointName, Input, Output } from '#domain/api/contract';
-import { prepareRequest, type RequestParts } from '#domain/api/request';
+import { prepareRequest } from '#domain/api/request';
 import type { ErrorBody } from '#domain/errors';
 import { SECOND } from '#domain/time';
 import { ApiError, offlineError } from '../common/api-error';
@@ -28,11 +28,7 @@ export class Api {
     name: Name,
     ...[input]: InputArgument<Name>
   ): Promise<Output<Name>> {
-    const { path, ...init } = prepareRequest(
-      name,
-      (input ?? {}) as RequestParts,
-      this.#session.token(),
-    );
+    const { path, ...init } = prepareRequest(name, input ?? {}, this.#session.token());
     const reply = await fetch(API_URL + path, { ...init, signal: AbortSignal.timeout(TIMEOUT) })
       .then(async (response) => ({ status: response.status, text: await response.text() }))
       .catch(() => ({ status: 0, text: '' }));
