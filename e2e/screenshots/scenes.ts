@@ -1,0 +1,167 @@
+import type { Page } from '@playwright/test';
+import type { Client } from '../../server/test/support/client.ts';
+import type { World } from './world.ts';
+
+export interface Scene {
+  name: string;
+  person: Client | null;
+  path: string;
+  /** What the network does to the screen's own data. */
+  state?: 'loading' | 'failed' | 'offline';
+  act?: (page: Page) => Promise<unknown>;
+}
+
+const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).first().click();
+
+const pressing =
+  (...names: (string | RegExp)[]) =>
+  async (page: Page) => {
+    for (const name of names) await press(page, name);
+  };
+
+async function askForCode(page: Page) {
+  await page.getByLabel('E-mail').fill(`nora.${Date.now() % 1000}@example.com`);
+  await press(page, 'Send me a code');
+  await page.getByLabel('Code').waitFor();
+}
+
+async function giveName(page: Page) {
+  await page.getByLabel('Name').fill('Nora');
+  await press(page, 'Continue');
+  await page.getByText('Step 2 of 2').waitFor();
+}
+
+async function findAddress(page: Page) {
+  await press(page, 'Pickup address');
+  await page.getByLabel('Address', { exact: true }).fill('12 Elm St, Leeds');
+  await press(page, 'Find address');
+  await page.getByLabel('Address for diners').waitFor();
+}
+
+async function payForDinner(page: Page) {
+  await pressing(/^Reserve /, /^Pay /)(page);
+  await page.getByRole('dialog', { name: 'Reserved' }).waitFor();
+}
+
+async function payWithDeclinedCard(page: Page) {
+  await press(page, /^Reserve /);
+  await page.getByLabel('Card number').fill('4646464646464644');
+  await press(page, /^Pay /);
+  await page.locator('ion-modal').getByRole('alert').waitFor();
+}
+
+const scene = (name, person, path, act?): Scene => ({ name, person, path, act });
+
+/** Screens that load something, and so can be loading, failed or offline too. */
+function loadedScreens({ people: { cook, diner }, listing, reservation, dish, pickedUp }: World) {
+  return [
+    scene('tonight', diner, '/tabs/tonight'),
+    scene('dinner', diner, `/dinners/${listing.id}`),
+    scene('reservations', diner, '/tabs/reservations'),
+    scene('reservation', diner, `/reservations/${reservation.id}`),
+    scene('note-editor', diner, `/reservations/${pickedUp.id}/note`),
+    scene('collection', cook, '/tabs/collection'),
+    scene('dish-editor', cook, `/dishes/${dish.id}`),
+    scene('post', cook, '/post'),
+    scene('my-listing', cook, `/listings/${listing.id}`),
+    scene('earnings', cook, '/earnings'),
+    scene('foodies', diner, '/tabs/foodies'),
+    scene('profile', diner, `/people/${cook.id}`),
+    scene('messages', cook, '/messages'),
+    scene('thread', diner, `/messages/${cook.id}`),
+    scene('notices', cook, '/notices'),
+    scene('delete-account', cook, '/settings/delete-account'),
+  ];
+}
+
+function otherScreens({ people, listing, reservation, idleDish, pickedUp }: World) {
+  const { cook, diner, newcomer, unnamed } = people;
+  const reserved = `/reservations/${reservation.id}`;
+  const profile = `/people/${cook.id}`;
+  return [
+    scene('welcome', null, '/welcome'),
+    scene('welcome-code', null, '/welcome', askForCode),
+    scene('setup', unnamed, '/setup'),
+    scene('tonight-map', diner, '/tabs/tonight', pressing('Show map')),
+    scene('dinner-unreserved', newcomer, `/dinners/${listing.id}`),
+    scene('reservation-picked-up', diner, `/reservations/${pickedUp.id}`),
+    scene('notes', cook, '/tabs/reservations', pressing(/^Notes/)),
+    scene('dish-editor-invalid', cook, '/dishes/new', pressing('Save dish')),
+    scene('post-form', cook, '/post', pressing(idleDish.name)),
+    scene('profile-own', cook, profile),
+    scene('profile-menu', diner, profile, pressing('Report or block')),
+    scene('settings', cook, '/settings'),
+    scene('edit-profile', cook, '/settings/profile'),
+    scene('sign-out-alert', cook, '/settings', pressing('Sign out')),
+    scene('area-sheet', diner, '/tabs/tonight', pressing('change area')),
+    scene('demo-sheet', diner, '/tabs/tonight', pressing('Controls')),
+    scene('reserve-sheet', diner, '/tabs/tonight', pressing('Reserve Spaghetti')),
+    scene('cancel-sheet', diner, reserved, pressing('Cancel reservation')),
+    scene('problem-sheet', diner, `/reservations/${pickedUp.id}`, pressing('Report a problem')),
+    scene('report-sheet', diner, `/dinners/${listing.id}`, pressing('Report this dinner')),
+    scene('dish-sheet', diner, profile, pressing(idleDish.name)),
+    scene('portions-sheet', cook, `/listings/${listing.id}`, pressing('Change portions')),
+    scene('past-dinners-sheet', cook, '/tabs/collection', pressing('Past dinners')),
+    scene('payout-sheet', cook, '/earnings', pressing('Set up payouts')),
+    scene('allergens-sheet', diner, '/settings', pressing('Allergens to avoid')),
+    scene('address-sheet', newcomer, '/settings', pressing('Pickup address')),
+    scene('address-pin-sheet', newcomer, '/settings', findAddress),
+  ];
+}
+
+function emptyScreens({ people: { newcomer, cook } }: World) {
+  const paths = {
+    tonight: '/tabs/tonight',
+    collection: '/tabs/collection',
+    post: '/post',
+    reservations: '/tabs/reservations',
+    foodies: '/tabs/foodies',
+    profile: `/people/${newcomer.id}`,
+    earnings: '/earnings',
+    messages: '/messages',
+    thread: `/messages/${cook.id}`,
+    notices: '/notices',
+    blocked: '/settings/blocked',
+  };
+  return Object.entries(paths).map(([name, path]) => scene(`${name}-empty`, newcomer, path));
+}
+
+function longNames({ long: { cook, diner, listing, reservation } }: World) {
+  return [
+    scene('tonight-long', diner, '/tabs/tonight'),
+    scene('dinner-long', diner, `/dinners/${listing.id}`),
+    scene('reserve-sheet-long', diner, '/tabs/tonight', pressing(/^Reserve /)),
+    scene('reservations-long', diner, '/tabs/reservations'),
+    scene('reservation-long', diner, `/reservations/${reservation.id}`),
+    scene('collection-long', cook, '/tabs/collection'),
+    scene('post-long', cook, '/post', pressing('Grandmother')),
+    scene('my-listing-long', cook, `/listings/${listing.id}`),
+    scene('notes-long', cook, '/tabs/reservations', pressing(/^Notes/)),
+    scene('earnings-long', cook, '/earnings'),
+    scene('foodies-long', diner, '/tabs/foodies'),
+    scene('profile-long', diner, `/people/${cook.id}`),
+    scene('messages-long', diner, '/messages'),
+    scene('thread-long', diner, `/messages/${cook.id}`),
+    scene('blocked-long', diner, '/settings/blocked'),
+  ];
+}
+
+export function listScenes(world: World): Scene[] {
+  const { diner, unnamed } = world.people;
+  const loaded = loadedScreens(world);
+  const states = (['loading', 'failed', 'offline'] as const).flatMap((state) =>
+    loaded.map((screen) => ({ ...screen, name: `${screen.name}-${state}`, state })),
+  );
+  return [
+    ...loaded,
+    ...otherScreens(world),
+    ...emptyScreens(world),
+    ...longNames(world),
+    ...states,
+    // Last, because they change what the others would show.
+    scene('setup-area', unnamed, '/setup', giveName),
+    scene('reserve-sheet-declined', diner, '/tabs/tonight', payWithDeclinedCard),
+    scene('reserve-sheet-paid', diner, '/tabs/tonight', payForDinner),
+  ];
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { TZDate } from '@date-fns/tz';
+import { after, HOUR } from '#domain/time';
+import { Client } from '../../server/test/support/client.ts';
+import {
+  aCook,
+  aDiner,
+  aListing,
+  aPickup,
+  aReservation,
+  moveClock,
+  signIn,
+} from '../../server/test/support/scenarios.ts';
+
+export type World = Awaited<ReturnType<typeof buildWorld>>;
+
+const FAR_FROM_EVERYONE = { lat: 57.48, lng: -4.22 };
+
+/** The samples' afternoon, with a newcomer who has nothing and a cook whose words are all long. */
+export async function buildWorld(server) {
+  const now = nextTeatime();
+  await moveClock(server, now);
+  const cook = await sample(server, 'cook');
+  const diner = await sample(server, 'diner');
+
+  const { items } = await cook.call('GET /dishes', { query: {} });
+  const dish = items.find(({ liveListingId }) => liveListingId);
+  const listing = await cook.call('GET /listings/:id', { params: { id: dish.liveListingId } });
+  const reservation = await aReservation(diner, listing, 2);
+  await say(diner, cook, 'Two portions for us tonight. Is it very hot?');
+  await say(cook, diner, 'Gentle! I’ll pack the chillies on the side.');
+  const past = await diner.call('GET /reservations', { query: { when: 'past' } });
+
+  return {
+    people: {
+      cook,
+      diner,
+      newcomer: await aDiner(server, { name: 'Nora', at: FAR_FROM_EVERYONE }),
+      unnamed: await signIn(server),
+    },
+    dish,
+    idleDish: items.find(({ liveListingId }) => !liveListingId),
+    listing,
+    reservation,
+    pickedUp: past.items[0],
+    long: await addLongNames(server, now),
+  };
+}
+
+function nextTeatime() {
+  const time = TZDate.tz('Europe/London');
+  if (time.getHours() >= 16) time.setDate(time.getDate() + 1);
+  time.setHours(16, 20, 0, 0);
+  return new Date(time.getTime());
+}
+
+async function sample({ url }, role) {
+  const { token, user } = await new Client(url).call('POST /auth/sample', { body: { role } });
+  return Object.assign(new Client(url, token), { id: user.id });
+}
+
+function say(from, to, text) {
+  return from.call('POST /conversations/:userId/messages', {
+    params: { userId: to.id },
+    body: { clientId: randomUUID(), text },
+  });
+}
+
+/** In a town of their own, so that they stay out of the other pictures. */
+async function addLongNames(server, now) {
+  const at = { lat: 53.221, lng: -4.209 };
+  const line = 'Flat 14b, The Old Station Master’s House, Ffordd Caergybi, Llanfairpwllgwyngyll';
+  const cook = await aCook(server, { name: 'Wilhelmina Featherstonehaughes', at, line });
+  const diner = await aDiner(server, { name: 'Bartholomew-Maximilian Okonkwo', at });
+  const blocked = await aDiner(server, { name: 'Hubertus Wolfeschlegelsteinhau', at });
+  await diner.call('PUT /blocks/:userId', { params: { userId: blocked.id }, body: {} });
+  await diner.call('PUT /follows/:userId', { params: { userId: cook.id } });
+  const listing = await aListing(cook, {
+    dish: {
+      name: 'Grandmother’s slow-braised Rindfleischrouladen and dumplings',
+      allergens: ['gluten', 'dairy', 'egg', 'celery', 'mustard', 'sulphites'],
+      tags: ['soul_food', 'favourite'],
+    },
+    portionsTotal: 20,
+    pricePerPortionMinor: 4999,
+    pickupStart: after(now, HOUR / 2).toISOString(),
+    pickupEnd: after(now, 4 * HOUR).toISOString(),
+  });
+  const { id } = await aPickup(cook, diner, listing, 4);
+  await diner.call('POST /reservations/:id/note', {
+    params: { id },
+    body: { text: `S${'o'.repeat(60)} good. Thank you from all four of us!`, hearts: 5 },
+  });
+  const reservation = await aReservation(diner, listing, 4);
+  await diner.call('PATCH /me', { body: { avoidAllergens: ['mustard', 'celery'] } });
+  await say(cook, diner, `The recipe: https://example.com/${'rouladen'.repeat(12)}`);
+  return { cook, diner, listing, reservation };
+}
