@@ -40,7 +40,7 @@ test('check 9: a dinner 7 km away is hidden at 5 km and shown at 10; friends com
   await expect(page.getByText(EMPTY)).toBeVisible();
   await diner.call('PUT /follows/:userId', { params: { userId: friend.id } });
   await expect(dishNames).toHaveText(['Biryani']);
-  await page.getByRole('button', { name: 'Everyone' }).tap();
+  await page.getByRole('button', { name: 'Friends only', pressed: true }).tap();
   await expect(dishNames).toHaveText(['Biryani', markup]);
   await expectAccessible(page);
 });

@@ -30,7 +30,8 @@ export function findLayoutProblems(): string[] {
   for (const element of top.querySelectorAll('*')) {
     const isDrawn = element.checkVisibility({ contentVisibilityAuto: true });
     if (!isDrawn || element.closest('.visually-hidden, .leaflet-pane, ion-refresher')) continue;
-    if (sticksOut(element)) problems.add(`overflow: ${describe(element)}`);
+    const isDecoration = element.matches('img[alt=""]');
+    if (!isDecoration && sticksOut(element)) problems.add(`overflow: ${describe(element)}`);
     const isControl = element.matches('a, button, input, select, textarea, ion-toggle');
     if (isControl && isTooSmall(element)) problems.add(`under ${TARGET} px: ${describe(element)}`);
   }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Client } from '../../server/test/support/client.ts';
+import { ADDRESS_LINE, CARDS } from '../../server/test/support/scenarios.ts';
 import type { World } from './world.ts';
 
 export interface Scene {
@@ -10,6 +11,9 @@ export interface Scene {
   state?: 'loading' | 'failed' | 'offline';
   act?: (page: Page) => Promise<unknown>;
 }
+
+/** The sample diner has already reserved the dal. */
+const ANOTHER_DINNER = /^Reserve (?!Tadka)/;
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
@@ -34,19 +38,19 @@ async function giveName(page: Page) {
 
 async function findAddress(page: Page) {
   await press(page, 'Pickup address');
-  await page.getByLabel('Address', { exact: true }).fill('12 Elm St, Leeds');
+  await page.getByLabel('Address', { exact: true }).fill(ADDRESS_LINE);
   await press(page, 'Find address');
   await page.getByLabel('Address for diners').waitFor();
 }
 
 async function payForDinner(page: Page) {
-  await pressing(/^Reserve /, /^Pay /)(page);
+  await pressing(ANOTHER_DINNER, /^Pay /)(page);
   await page.getByRole('dialog', { name: 'Reserved' }).waitFor();
 }
 
 async function payWithDeclinedCard(page: Page) {
-  await press(page, /^Reserve /);
-  await page.getByLabel('Card number').fill('4646464646464644');
+  await press(page, ANOTHER_DINNER);
+  await page.getByLabel('Card number').fill(CARDS.declined);
   await press(page, /^Pay /);
   await page.locator('ion-modal').getByRole('alert').waitFor();
 }
@@ -96,7 +100,7 @@ function otherScreens({ people, listing, reservation, idleDish, pickedUp }: Worl
     scene('sign-out-alert', cook, '/settings', pressing('Sign out')),
     scene('area-sheet', diner, '/tabs/tonight', pressing('change area')),
     scene('demo-sheet', diner, '/tabs/tonight', pressing('Controls')),
-    scene('reserve-sheet', diner, '/tabs/tonight', pressing('Reserve Spaghetti')),
+    scene('reserve-sheet', diner, '/tabs/tonight', pressing(ANOTHER_DINNER)),
     scene('cancel-sheet', diner, reserved, pressing('Cancel reservation')),
     scene('problem-sheet', diner, `/reservations/${pickedUp.id}`, pressing('Report a problem')),
     scene('report-sheet', diner, `/dinners/${listing.id}`, pressing('Report this dinner')),
@@ -135,7 +139,7 @@ function longNames({ long: { cook, diner, listing, reservation } }: World) {
     scene('reservations-long', diner, '/tabs/reservations'),
     scene('reservation-long', diner, `/reservations/${reservation.id}`),
     scene('collection-long', cook, '/tabs/collection'),
-    scene('post-long', cook, '/post', pressing('Grandmother')),
+    scene('post-long', cook, '/post'),
     scene('my-listing-long', cook, `/listings/${listing.id}`),
     scene('notes-long', cook, '/tabs/reservations', pressing(/^Notes/)),
     scene('earnings-long', cook, '/earnings'),

@@ -10,14 +10,15 @@ export type Stage = Awaited<ReturnType<typeof openStage>>;
 const USER_AGENTS = { android: PHONE.userAgent, ios: devices['iPhone 15'].userAgent };
 const QUIET_MS = 120;
 
-const isScreenData = ({ pathname }: URL) => /^\/api\/(?!(config|me|badges|events)$)/.test(pathname);
+const isScreenData = ({ pathname }: URL) =>
+  /^\/api\/(?!(config|me|badges|events|photos\/.*)$)/.test(pathname);
 
 const INTERFERENCE = {
   loading: () => undefined,
   failed: (route: Route) =>
     route.fulfill({
       status: 500,
-      json: { code: 'internal', message: 'Something went wrong on our side. Please try again.' },
+      json: { code: 'internal', message: 'Something went wrong on our side. Try again.' },
     }),
 };
 
@@ -86,12 +87,15 @@ export async function openStage(browser: Browser, baseURL, platform, deviceScale
     },
 
     async dress({ width, height, colorScheme, textScale }: Variant) {
+      await page.evaluate(
+        (size) => (document.documentElement.style.fontSize = size),
+        `${textScale * 100}%`,
+      );
       await page.setViewportSize({ width, height });
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(async (scale) => {
-        document.documentElement.style.fontSize = `${scale * 100}%`;
-        await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
-      }, textScale);
+      await page.evaluate(
+        () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+      );
       if (inFlight.size) await settle();
     },
   };

@@ -16,6 +16,17 @@ export type World = Awaited<ReturnType<typeof buildWorld>>;
 
 const FAR_FROM_EVERYONE = { lat: 57.48, lng: -4.22 };
 
+const CHAT = [
+  'Two portions of the dal for us tonight. Is it very hot?',
+  'Gentle! I’ll pack the chillies on the side, so you can be as brave as you like.',
+  'Perfect. My sister is visiting, and I’ve told her all about your naan.',
+  'No pressure, then 😄 I’ll put in an extra one.',
+  'See you at six!',
+  'It’s the green door. Come in for a cup of tea if you have time.',
+  'We’d love to. I’ll bring biscuits.',
+  'Lovely. The kettle will be on.',
+];
+
 /** The samples' afternoon, with a newcomer who has nothing and a cook whose words are all long. */
 export async function buildWorld(server) {
   const now = nextTeatime();
@@ -27,8 +38,9 @@ export async function buildWorld(server) {
   const dish = items.find(({ liveListingId }) => liveListingId);
   const listing = await cook.call('GET /listings/:id', { params: { id: dish.liveListingId } });
   const reservation = await aReservation(diner, listing, 2);
-  await say(diner, cook, 'Two portions for us tonight. Is it very hot?');
-  await say(cook, diner, 'Gentle! I’ll pack the chillies on the side.');
+  for (const [turn, text] of CHAT.entries()) {
+    await (turn % 2 ? say(cook, diner, text) : say(diner, cook, text));
+  }
   const past = await diner.call('GET /reservations', { query: { when: 'past' } });
 
   return {

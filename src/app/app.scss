@@ -5,15 +5,24 @@
 
   &:has(.demo, .offline) {
     padding-top: var(--ion-safe-area-top, 0);
-    background: var(--sunken);
   }
 }
 
+// A small pill with a full-size target, whose lower edge lies over the header's padding.
 .demo {
+  position: relative;
+  z-index: 1;
   display: block;
-  width: 100%;
-  min-height: 28px;
+  min-height: var(--target);
+  margin: 0 auto -6px;
+  padding-inline: 12px;
+  border: solid transparent;
+  border-width: 9px 0 11px;
+  border-radius: 12px / 22px;
+  background: var(--sunken) padding-box;
   color: var(--muted);
+  font-size: min(0.75rem, 18px);
+  outline-offset: -6px;
 }
 
 .offline {

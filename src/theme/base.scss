@@ -50,16 +50,17 @@ h3,
   line-height: 1.2;
 }
 
+// Large type grows less than the text around it, so that its words stay whole.
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 12vw);
 }
 
 h2 {
-  font-size: 1.3125rem;
+  font-size: 1.1875rem;
 }
 
 h3 {
-  font-size: 1.125rem;
+  font-size: 1.0625rem;
 }
 
 a {
@@ -101,6 +102,11 @@ ion-icon {
 
 .small {
   font-size: 0.875rem;
+}
+
+// Moves to the next line in one piece, if it fits there.
+.unbroken {
+  display: inline-block;
 }
 
 // What a person wrote, with their line breaks.

@@ -6,6 +6,12 @@
     scale 120ms,
     opacity 120ms;
 
+  @media (hover: hover) {
+    &:hover:not(:disabled) {
+      filter: brightness(0.96);
+    }
+  }
+
   &:active {
     opacity: 0.8;
     scale: 0.98;
@@ -55,9 +61,30 @@
     color: var(--terracotta);
   }
 
+  // For what is seldom wanted, such as reporting.
+  &.quiet {
+    min-height: var(--target);
+    padding-inline: 4px;
+    background: none;
+    color: var(--muted);
+    font-size: 0.875rem;
+    font-weight: 500;
+    text-decoration: underline;
+    text-underline-offset: 3px;
+  }
+
+  // An outline, because its wash is too like the soft button's.
   &.danger {
-    background: var(--danger-wash);
+    background: none;
+    box-shadow: inset 0 0 0 1px;
     color: var(--danger);
+  }
+
+  &:disabled:not(.plain, .quiet) {
+    background: var(--sunken);
+    box-shadow: none;
+    color: var(--muted);
+    opacity: 0.7;
   }
 
   &.compact {
@@ -162,6 +189,7 @@
 
   &[aria-invalid='true'] {
     border-color: var(--danger);
+    outline-color: var(--danger);
   }
 }
 

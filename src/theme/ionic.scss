@@ -76,6 +76,38 @@ ion-toast {
   --border-radius: var(--radius-small);
 }
 
+ion-action-sheet.md {
+  --button-color: var(--ink);
+  --color: var(--muted);
+
+  .action-sheet-group:first-child {
+    border-radius: 28px 28px 0 0;
+    padding-top: 8px;
+  }
+
+  .action-sheet-title,
+  .action-sheet-button {
+    padding-inline: 24px;
+  }
+
+  .action-sheet-title {
+    color: var(--ink);
+    font: 1.1875rem var(--display-font);
+  }
+
+  .action-sheet-button {
+    font-weight: 500;
+  }
+}
+
+ion-action-sheet.ios {
+  --color: var(--muted);
+}
+
+ion-alert.md {
+  --max-width: min(100vw - 48px, 360px);
+}
+
 ion-alert.md .alert-wrapper {
   border-radius: var(--radius);
 }
@@ -86,6 +118,7 @@ ion-alert.md .alert-button {
   text-transform: none;
 }
 
-ion-alert .alert-button.alert-button-role-destructive {
+ion-alert .alert-button.alert-button-role-destructive,
+ion-action-sheet.md .action-sheet-destructive {
   color: var(--danger);
 }

@@ -8,7 +8,7 @@
   padding: 8px var(--gutter) calc(24px + var(--ion-safe-area-bottom, 0px));
 
   &.roomy {
-    max-width: 1080px;
+    max-width: var(--roomy);
   }
 }
 

@@ -40,6 +40,7 @@
   --radius-small: 12px;
   --gutter: 16px;
   --column: 640px;
+  --roomy: 1080px;
   --target: 44px;
   --spring: 350ms cubic-bezier(0.2, 1.2, 0.4, 1);
 

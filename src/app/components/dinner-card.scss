@@ -3,7 +3,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   content-visibility: auto;
-  contain-intrinsic-block-size: auto 450px;
+  contain-intrinsic-block-size: auto 405px;
 }
 
 article {
@@ -12,8 +12,13 @@ article {
   flex-direction: column;
 }
 
+h2 {
+  font-size: 1.3125rem;
+}
+
 app-dish-photo {
   flex: none;
+  aspect-ratio: 3 / 2;
 
   .unavailable & {
     filter: grayscale(0.8);

@@ -12,7 +12,8 @@ import { DishPhoto } from './dish-photo';
     <div class="grow stack">
       <p class="display">{{ dinner().dishName }}</p>
       <p class="small muted">
-        {{ dinner().pickupStart | when: 'day' : dinner().timeZone }} · {{ dinner() | pickupWindow }}
+        {{ dinner().pickupStart | when: 'day' : dinner().timeZone }} ·
+        <span class="unbroken">{{ dinner() | pickupWindow }}</span>
       </p>
       <ng-content />
     </div>

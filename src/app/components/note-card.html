@@ -6,11 +6,11 @@
     } @else {
       {{ author().displayName }}
     }
+    @if (note().author?.isSample) {
+      <span class="small muted"> (sample)</span>
+    }
     <p class="small muted">
-      {{ note().dishName }} · {{ note().createdAt | when: 'day' }}
-      @if (note().author?.isSample) {
-        · Sample
-      }
+      {{ note().dishName }} · <span class="unbroken">{{ note().createdAt | when: 'day' }}</span>
     </p>
   </div>
   @if (canReport()) {

@@ -14,6 +14,9 @@ import { Avatar } from './avatar';
   host: { class: 'card padded stack', role: 'article' },
   templateUrl: './note-card.html',
   styles: `
+    .row {
+      align-items: start;
+    }
     a {
       color: inherit;
       font-weight: 600;

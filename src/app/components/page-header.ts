@@ -36,7 +36,7 @@ import { injectGoBack } from '../common/go-back';
     }
     h1 {
       overflow: hidden;
-      font-size: min(1.25rem, 28px);
+      font-size: min(1.375rem, 28px);
       line-height: 1.4;
       text-overflow: ellipsis;
       white-space: nowrap;

@@ -28,7 +28,8 @@ import { Component, input, model } from '@angular/core';
     }
     button {
       display: flex;
-      flex: 1 1 auto;
+      flex: 1;
+      min-width: fit-content;
       gap: 6px;
       align-items: center;
       justify-content: center;

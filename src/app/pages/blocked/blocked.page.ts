@@ -8,6 +8,8 @@ import { PullToRefresh } from '../../components/pull-to-refresh';
 import { QueryState } from '../../components/query-state';
 import { Blocks } from '../../services/blocks';
 import { pagedQuery } from '../../services/query';
+import { Sheets } from '../../services/sheets';
+import { ReportSheet } from '../report/report.sheet';
 
 @Component({
   selector: 'app-blocked',
@@ -23,6 +25,14 @@ import { pagedQuery } from '../../services/query';
             @for (person of blocked.items(); track person.id) {
               <li>
                 <app-person-row [person]="person" [isLinked]="false">
+                  <button
+                    type="button"
+                    class="button quiet"
+                    [attr.aria-label]="'Report ' + person.displayName"
+                    (click)="report(person.id)"
+                  >
+                    Report
+                  </button>
                   <button
                     type="button"
                     class="button outline compact"
@@ -45,7 +55,13 @@ import { pagedQuery } from '../../services/query';
   styles: 'li { padding: 12px 14px; }',
 })
 export default class BlockedPage {
+  readonly #sheets = inject(Sheets);
+
   protected readonly emptyIcon = peopleOutline;
   protected readonly blocks = inject(Blocks);
   protected readonly blocked = pagedQuery('GET /blocks');
+
+  protected async report(targetId: string): Promise<void> {
+    await this.#sheets.open(ReportSheet, { targetType: 'user', targetId });
+  }
 }

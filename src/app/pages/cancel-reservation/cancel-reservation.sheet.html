@@ -32,6 +32,6 @@
     >
       {{ isFree() ? 'Cancel and refund ' + amount : 'Cancel anyway' }}
     </button>
-    <button type="button" class="button outline" (click)="sheets.close()">Keep my dinner</button>
+    <button type="button" class="button soft" (click)="sheets.close()">Keep my dinner</button>
   </div>
 </app-sheet-frame>

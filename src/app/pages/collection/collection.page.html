@@ -35,7 +35,9 @@
       }
     </app-query-state>
 
-    <button type="button" class="button plain" (click)="openPastDinners()">Past dinners</button>
+    @if (dishes.items().length) {
+      <button type="button" class="button plain" (click)="openPastDinners()">Past dinners</button>
+    }
   </div>
 </ion-content>
 

@@ -14,7 +14,7 @@
 
 <ion-content>
   <app-pull-to-refresh [queries]="[listing]" />
-  <div class="page">
+  <div class="page" [class.loaded]="dinner">
     <app-query-state skeleton="cards" [query]="listing">
       @if (dinner) {
         <app-photo-gallery [urls]="dinner.dishSnapshot.photoUrls" [name]="dinner.dishName" />
@@ -28,7 +28,7 @@
               <span class="small muted"> a portion</span>
             </p>
             @for (tag of dinner.dishSnapshot.tags; track tag) {
-              <span class="tag terracotta">{{ tagNames[tag] }}</span>
+              <span class="tag">{{ tagNames[tag] }}</span>
             }
             <span class="tag" [class.herb]="!unavailable()">
               {{ unavailable() ?? dinner.portionsLeft + ' left' }}
@@ -69,9 +69,7 @@
           <app-cook-row [cook]="dinner.cook" [canMessage]="!isOwn()" />
         </div>
         @if (!isOwn()) {
-          <button type="button" class="button plain compact" (click)="report()">
-            Report this dinner
-          </button>
+          <button type="button" class="button quiet" (click)="report()">Report this dinner</button>
         }
       }
     </app-query-state>

@@ -32,9 +32,7 @@
         @let unanswered = form.allergens().touched() ? form.allergens().errors()[0] : undefined;
         <p class="hint small muted" aria-live="polite">
           <span [class.error]="unanswered">
-            {{
-              unanswered?.message ?? 'Choose all that it contains. Think of stocks and sauces too.'
-            }}
+            {{ unanswered?.message ?? 'Choose all it contains, stocks and sauces too.' }}
           </span>
         </p>
         <label lastChoice class="choice">

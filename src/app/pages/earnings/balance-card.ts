@@ -36,7 +36,7 @@ import { WeeklyChart } from './weekly-chart';
       flex: 1 1 auto;
     }
     dd {
-      font-size: 2rem;
+      font-size: min(2rem, 12vw);
     }
     .available {
       color: var(--herb);

@@ -1,14 +1,7 @@
 <app-page-header heading="Edit profile" [backTo]="myProfile" />
 <ion-content>
   <form id="edit-profile" class="page" novalidate (submit)="$event.preventDefault(); save()">
-    @if (draft.isRestored()) {
-      <p class="callout saffron row">
-        <span class="grow">These changes aren’t saved yet.</span>
-        <button type="button" class="button plain compact" (click)="draft.startOver()">
-          Discard
-        </button>
-      </p>
-    }
+    <app-draft-notice [draft]="draft" />
     <app-profile-fields [form]="profile" [(isUploading)]="isUploading" />
   </form>
 </ion-content>

@@ -6,6 +6,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { links } from '#domain/links';
 import { profileChanges, profileRules, profileValues } from '../../common/profile-form';
 import { submitForm } from '../../common/submit-form';
+import { DraftNotice } from '../../components/draft-notice';
 import { PageHeader } from '../../components/page-header';
 import { ProfileFields } from '../../components/profile-fields';
 import { Account } from '../../services/account';
@@ -14,7 +15,7 @@ import { Session } from '../../services/session';
 
 @Component({
   selector: 'app-edit-profile',
-  imports: [IonContent, IonFooter, PageHeader, ProfileFields],
+  imports: [DraftNotice, IonContent, IonFooter, PageHeader, ProfileFields],
   templateUrl: './edit-profile.page.html',
 })
 export default class EditProfilePage {

@@ -7,6 +7,9 @@
       <p class="wrap small muted">
         {{ portions() }}
         <span class="tag" [class]="status().tone">{{ status().label }}</span>
+        @if (diner.isSample) {
+          <span class="tag">Sample</span>
+        }
         {{ status().reason }}
       </p>
     </div>
@@ -25,7 +28,5 @@
 }
 @if (reservation().status === 'confirmed') {
   <app-code-entry [reservation]="reservation()" (refused)="refused.emit()" />
-  <button type="button" class="cancel button plain compact" (click)="cancel()">
-    Cancel reservation
-  </button>
+  <button type="button" class="cancel button quiet" (click)="cancel()">Cancel reservation</button>
 }

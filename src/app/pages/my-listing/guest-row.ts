@@ -32,8 +32,7 @@ import { CodeEntry } from './code-entry';
     }
     .cancel {
       align-self: start;
-      margin: -10px -16px -8px;
-      color: var(--muted);
+      margin: -10px -4px -8px;
     }
   `,
 })

@@ -15,7 +15,7 @@ import { Sheets } from '../../services/sheets';
   template: `
     <app-sheet-frame heading="Change portions">
       <div class="wrap">
-        <p class="grow">
+        <p class="grow" style="flex-basis: 8rem">
           Portions in all
           @if (taken()) {
             <br /><span class="small muted">{{ taken() }} already reserved</span>

@@ -3,6 +3,7 @@
 <ion-content>
   <div class="page">
     @if (held && isOpen()) {
+      <app-draft-notice [draft]="draft" />
       <app-dinner-row [dinner]="held.dinner">
         <p class="small muted">Cooked by {{ held.dinner.cook.displayName }}</p>
       </app-dinner-row>

@@ -11,6 +11,7 @@ import { injectGoBack } from '../../common/go-back';
 import { noteAction } from '../../common/note-action';
 import { submitForm } from '../../common/submit-form';
 import { DinnerRow } from '../../components/dinner-row';
+import { DraftNotice } from '../../components/draft-notice';
 import { EmptyState } from '../../components/empty-state';
 import { PageHeader } from '../../components/page-header';
 import { PhotoPicker } from '../../components/photo-picker';
@@ -33,6 +34,7 @@ interface Typed {
   selector: 'app-note-editor',
   imports: [
     DinnerRow,
+    DraftNotice,
     EmptyState,
     HeartsPicker,
     IonContent,

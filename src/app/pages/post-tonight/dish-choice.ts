@@ -1,18 +1,18 @@
-import { Component, input } from '@angular/core';
+import { Component, computed, input } from '@angular/core';
 import type { Dish } from '#domain/api/dishes';
-import { AllergenChips } from '../../components/allergen-chips';
+import { listAllergens } from '../../common/allergen-names';
 import { DishPhoto } from '../../components/dish-photo';
 
-/** A dish as diners will see it, and beside it whatever is put inside. */
+/** A dish with what its cook declared, and beside it whatever is put inside. */
 @Component({
   selector: 'app-dish-choice',
-  imports: [AllergenChips, DishPhoto],
+  imports: [DishPhoto],
   host: { class: 'row' },
   template: `
     <app-dish-photo [url]="dish().photoUrls[0]" [name]="dish().name" sizes="80px" />
     <span class="grow stack">
       <span class="display">{{ dish().name }}</span>
-      <app-allergen-chips [allergens]="dish().allergens" />
+      <span class="small muted">{{ declared() }}</span>
     </span>
     <ng-content />
   `,
@@ -40,4 +40,9 @@ import { DishPhoto } from '../../components/dish-photo';
 })
 export class DishChoice {
   readonly dish = input.required<Dish>();
+
+  protected readonly declared = computed(() => {
+    const { allergens } = this.dish();
+    return allergens.length ? `Contains ${listAllergens(allergens)}` : 'No allergens declared';
+  });
 }

@@ -22,7 +22,7 @@ import { ReportSheet } from '../report/report.sheet';
         <app-dish-photo class="card" [url]="url" [name]="dish().name" />
       }
       @if (dish().ownerId !== me()?.id) {
-        <button type="button" class="button plain" (click)="report()">Report this dish</button>
+        <button type="button" class="button quiet" (click)="report()">Report this dish</button>
       }
     </app-sheet-frame>
   `,

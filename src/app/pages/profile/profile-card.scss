@@ -17,7 +17,7 @@ app-avatar {
 
 h2 {
   margin-bottom: 4px;
-  font-size: 1.625rem;
+  font-size: min(1.625rem, 10vw);
 }
 
 .wrap {

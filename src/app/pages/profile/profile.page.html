@@ -16,7 +16,7 @@
   <div class="page">
     <app-query-state [query]="profile" skeleton="cards">
       @if (person) {
-        <div class="stack" style="--gap: 24px">
+        <div class="stack" style="gap: 24px">
           <app-profile-card [profile]="person">
             @if (!isMine()) {
               <div class="actions wrap">
@@ -57,5 +57,8 @@
         </div>
       }
     </app-query-state>
+    @if (isHidden()) {
+      <button type="button" class="button quiet" (click)="report()">Report this person</button>
+    }
   </div>
 </ion-content>

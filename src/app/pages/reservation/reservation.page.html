@@ -51,7 +51,7 @@
           />
           <button
             type="button"
-            class="button outline"
+            class="button danger"
             [disabled]="!isOnline()"
             (click)="cancel(held)"
           >
@@ -61,7 +61,7 @@
         @if (canReportProblem()) {
           <button
             type="button"
-            class="button plain"
+            class="button quiet"
             [disabled]="!isOnline()"
             (click)="reportProblem(held)"
           >

@@ -1,3 +1,8 @@
+@if (alreadyPaidFor(); as portions) {
+  <p class="callout saffron" role="status">
+    You’ve already paid for {{ portions }} of this dinner. This would be extra.
+  </p>
+}
 <app-allergen-chips [allergens]="dinner().allergens" [avoided]="avoided()" />
 @if (warnings().length) {
   @let isMissing = hasTriedToPay() && !isAcknowledged();

@@ -37,3 +37,30 @@ ion-tab-button {
   font-weight: 600;
   white-space: nowrap;
 }
+
+// On a desktop the bar becomes a rail at the side.
+@media (width >= 900px) {
+  ion-tabs {
+    flex-direction: row-reverse;
+  }
+
+  ion-tab-bar {
+    --border: 0;
+    --background: none;
+
+    flex-direction: column;
+    gap: 8px;
+    justify-content: start;
+    width: 112px;
+    height: auto;
+    padding-top: 4px;
+  }
+
+  ion-tab-button {
+    --background: none;
+
+    flex: none;
+    width: 100%;
+    height: 64px;
+  }
+}

@@ -1,5 +1,8 @@
 @let person = other();
 <app-page-header [heading]="person?.displayName ?? 'Conversation'" backTo="/messages">
+  @if (person?.isSample) {
+    <span class="tag sample">Sample</span>
+  }
   @if (person) {
     <a
       class="icon-button"

@@ -49,6 +49,10 @@ import { ThreadScroller } from './thread-scroller';
       margin-block: 0 -100vh;
       padding-block: 0 100vh;
     }
+    .sample {
+      flex: none;
+      font-size: 13px;
+    }
     .day {
       padding-block: 10px 12px;
       font-size: 0.8125rem;

@@ -1,56 +1,69 @@
-:host,
-.line {
+:host {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
-}
-
-.line {
-  flex: 1 1 22rem;
+  gap: 6px;
   align-items: center;
-  min-width: 0;
-}
-
-.area {
-  display: flex;
-  flex: 1 1 5rem;
-  gap: 4px;
-  align-items: center;
-  min-width: 0;
-  min-height: var(--target);
-  font-weight: 600;
-
-  ion-icon {
-    color: var(--terracotta);
-    font-size: 1.25em;
-  }
-
-  span {
-    overflow: hidden;
-    text-decoration: underline dotted var(--field-line);
-    text-overflow: ellipsis;
-    text-underline-offset: 4px;
-    white-space: nowrap;
-  }
-}
-
-.view {
-  border: 1px solid var(--line);
-  background: var(--surface);
-  font-size: 20px;
-}
-
-.button {
-  gap: 2px;
-  padding-inline: 10px 14px;
-}
-
-select {
-  padding-inline: 10px 2px;
   font-size: 0.875rem;
   font-weight: 600;
 }
 
-app-segments {
-  flex: 1 1 auto;
+.where,
+.view {
+  background: var(--surface);
+  box-shadow: inset 0 0 0 1px var(--line);
+}
+
+.where {
+  display: flex;
+  flex: 1 1 10.5rem;
+  min-width: 0;
+  max-width: 22rem;
+  border-radius: 22px;
+}
+
+.area {
+  display: flex;
+  flex: 1;
+  gap: 3px;
+  align-items: center;
+  min-width: 0;
+  min-height: var(--target);
+  padding-inline: 10px 2px;
+  border-radius: inherit;
+
+  ion-icon {
+    color: var(--terracotta);
+    font-size: 18px;
+  }
+
+  span {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+}
+
+select {
+  margin-inline-end: 6px;
+  padding-inline-start: 4px;
+  border: 0;
+  border-radius: inherit;
+  background: none;
+  color: var(--muted);
+  cursor: pointer;
+  field-sizing: content;
+}
+
+option {
+  background: var(--surface);
+}
+
+.choice {
+  padding-inline: 12px;
+  font: inherit;
+}
+
+.view {
+  margin-inline-start: auto;
+  font-size: 20px;
 }

@@ -1,8 +1,6 @@
 import { Component, computed, inject, model } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { add, listOutline, locationOutline, mapOutline } from 'ionicons/icons';
-import { Segments } from '../../components/segments';
+import { listOutline, locationOutline, mapOutline } from 'ionicons/icons';
 import { Connection } from '../../services/connection';
 import { Session } from '../../services/session';
 import { Feed } from './feed';
@@ -10,7 +8,7 @@ import { SearchArea } from './search-area';
 
 @Component({
   selector: 'app-feed-controls',
-  imports: [IonIcon, RouterLink, Segments],
+  imports: [IonIcon],
   templateUrl: './feed-controls.html',
   styleUrl: './feed-controls.scss',
 })
@@ -23,11 +21,7 @@ export class FeedControls {
   protected readonly area = inject(SearchArea);
   protected readonly isOnline = inject(Connection).isOnline;
   protected readonly areaLabel = computed(() => this.#user()?.areaLabel);
-  protected readonly icons = { add, listOutline, locationOutline, mapOutline };
-  protected readonly audiences = [
-    { value: false, label: 'Everyone' },
-    { value: true, label: 'Friends only' },
-  ];
+  protected readonly icons = { listOutline, locationOutline, mapOutline };
 
   protected async chooseRadius(select: HTMLSelectElement): Promise<void> {
     if (!(await this.area.setRadius(Number(select.value)))) {

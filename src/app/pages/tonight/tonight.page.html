@@ -1,4 +1,7 @@
-<app-page-header heading="Tonight"><app-header-links /></app-page-header>
+<app-page-header heading="Tonight">
+  <a class="post button soft compact" routerLink="/post" aria-label="Post tonight">Post</a>
+  <app-header-links />
+</app-page-header>
 <ion-content>
   @if (!showsMap()) {
     <app-pull-to-refresh [queries]="[list]" />

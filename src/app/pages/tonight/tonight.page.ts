@@ -1,4 +1,5 @@
 import { Component, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import type { DinnerSummary } from '#domain/api/listings';
 import { SECOND } from '#domain/time';
@@ -38,6 +39,7 @@ const PREFETCH_DELAY = 3 * SECOND;
     PageHeader,
     PullToRefresh,
     QueryState,
+    RouterLink,
   ],
   providers: [SearchArea],
   templateUrl: './tonight.page.html',
