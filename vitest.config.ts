@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const onDatabase = (name: string, include: string[]) => ({
@@ -15,6 +16,7 @@ const onDatabase = (name: string, include: string[]) => ({
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       {
         test: {

@@ -3,6 +3,7 @@ import { uses } from './common/config.ts';
 import type { Basics, Ports } from './common/context.ts';
 import type { Geocoder } from './interfaces/geocoder.ts';
 import type { OAuth } from './interfaces/oauth.ts';
+import type { Push } from './interfaces/push.ts';
 import { createAirwallexClient } from './providers/airwallex/client.ts';
 import { createAirwallexPayments } from './providers/airwallex/payments.ts';
 import { createAirwallexPayouts } from './providers/airwallex/payouts.ts';
@@ -23,7 +24,7 @@ import { createTwilioSignInCodes } from './providers/twilio/sign-in-codes.ts';
 
 /** Each port gets its vendor when that vendor's settings are present, and otherwise the embedded side. */
 export function choosePorts(basics: Basics): Ports {
-  const { config, log } = basics;
+  const { config } = basics;
   return {
     signInCodes: uses(config, 'twilio')
       ? createTwilioSignInCodes(config)
@@ -35,8 +36,12 @@ export function choosePorts(basics: Basics): Ports {
       : createPhotoFolder(join(config.DATA_DIR, 'photos')),
     ...chooseMoney(basics),
     chat: uses(config, 'tencent') ? createTencentChat(config) : builtInChat,
-    push: uses(config, 'fcm') ? createFcmPush(config, log) : noPush,
+    push: choosePush(basics),
   };
+}
+
+export function choosePush({ config, log }: Basics): Push {
+  return uses(config, 'fcm') ? createFcmPush(config, log) : noPush;
 }
 
 function chooseOAuth({ config }: Basics): OAuth {
@@ -67,7 +72,7 @@ function chooseGeocoder({ config, log }: Basics): Geocoder {
   };
 }
 
-function chooseMoney(basics: Basics): Pick<Ports, 'payments' | 'payouts'> {
+export function chooseMoney(basics: Basics): Pick<Ports, 'payments' | 'payouts'> {
   const { config } = basics;
   if (!uses(config, 'airwallex')) {
     return { payments: createSimulatedPayments(basics), payouts: createSimulatedPayouts() };

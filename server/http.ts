@@ -7,6 +7,7 @@ import { MINUTE } from '#domain/time';
 import { publishAppLinks } from './common/app-links.ts';
 import type { Context } from './common/context.ts';
 import { replyWithError } from './common/error-replies.ts';
+import { AppError } from './common/errors.ts';
 import { monitorRequests } from './common/monitoring.ts';
 import { guardRequests } from './common/request-guards.ts';
 import { createRouter } from './common/routing.ts';
@@ -49,13 +50,16 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
 }
 
 function useContractSchemas(app: FastifyInstance): void {
-  // Many clients declare JSON on a call that has no body.
+  // Many clients declare a type on a call that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (req, text, done) => {
     if (text === '') done(null, undefined);
     else void parseJson(req, text, done);
   });
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(text === '' ? null : new AppError('unsupported_media', 'Send JSON, as application/json.')),
+  );
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);
     return error ? { error: Object.assign(error, { statusCode: 400 }) } : { value: data };

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { links } from '#domain/links';
 import type { Config } from './config.ts';
 
-const ANDROID_APP_ID = 'app.homedinnersharing';
+export const ANDROID_APP_ID = 'app.homedinnersharing';
 
 /** The files by which iOS and Android agree to open a shared dinner in the app. */
 export function publishAppLinks(app: FastifyInstance, config: Config): void {

@@ -81,6 +81,11 @@ export function createRouter(app: FastifyInstance, ctx: Context): Route {
 
 function acceptBytes(scope: FastifyInstance, streamed = false): void {
   scope.removeAllContentTypeParsers();
+  // Bytes are told by their content, and Fastify would refuse a malformed label.
+  scope.addHook('onRequest', (request, _reply, done) => {
+    delete request.headers['content-type'];
+    done();
+  });
   if (streamed) scope.addContentTypeParser('*', (_request, _unread, done) => done(null));
   else
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>

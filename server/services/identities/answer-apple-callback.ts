@@ -1,9 +1,8 @@
 import { uses } from '../../common/config.ts';
+import { ANDROID_APP_ID } from '../../common/app-links.ts';
 import type { Context } from '../../common/context.ts';
 import { notFound } from '../../common/errors.ts';
 import { redeemAppleCode } from './redeem-apple-code.ts';
-
-const APP_ID = 'app.homedinnersharing';
 
 /**
  * On Android, Apple's page posts a code to us. Gives the link that takes the ID token back to
@@ -37,5 +36,5 @@ export async function answerAppleCallback(
 /** It names our package, so that another app which claims the scheme cannot take the token. */
 function linkToApp(result: Record<string, string>): string {
   const query = new URLSearchParams(result).toString();
-  return `intent://apple-sign-in?${query}#Intent;scheme=${APP_ID};package=${APP_ID};end`;
+  return `intent://apple-sign-in?${query}#Intent;scheme=${ANDROID_APP_ID};package=${ANDROID_APP_ID};end`;
 }

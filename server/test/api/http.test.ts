@@ -41,6 +41,19 @@ test.each([
   expect((await response.json()).message).toContain(cause);
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])(
+  'an empty body labelled %s counts as no body',
+  async (type) => {
+    const headers = {
+      authorization: `Bearer ${(await aDiner(server)).token}`,
+      'content-type': type,
+    };
+    expect(
+      (await fetch(`${server.url}/api/me`, { method: 'PATCH', headers, body: '' })).status,
+    ).toBe(200);
+  },
+);
+
 test.each([
   ['/api/nothing', 404],
   ['/api/users/%E0%A4%A', 400],

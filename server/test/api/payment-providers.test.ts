@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { webhookSignature } from '../../common/signed-webhook.ts';
-import { choosePorts } from '../../choose-ports.ts';
+import { chooseMoney } from '../../choose-ports.ts';
 import { bankDetails } from '../fakes/airwallex-account.ts';
 import { startFakeAirwallex } from '../fakes/airwallex.ts';
 import { CARDS } from '../support/scenarios.ts';
@@ -20,7 +20,7 @@ const money = (amountMinor = 800, currency = 'GBP') => ({
   currency,
 });
 const airwallexPorts = (settings = {}) =>
-  choosePorts({
+  chooseMoney({
     ...server.ctx,
     config: { ...server.ctx.config, ...airwallex.settings, ...settings },
   });

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { readConfig } from '../../common/config.ts';
 import { createLogger } from '../../common/log.ts';
-import { choosePorts } from '../../choose-ports.ts';
+import { choosePush } from '../../choose-ports.ts';
 import { fcmError, startFakeFcm } from '../fakes/fcm.ts';
 
 const message = { token: 'phone', title: 'Hi', body: 'There', data: { link: '/x' }, tag: 'one' };
@@ -16,7 +16,7 @@ afterEach(() => {
 
 function pushWith(settings) {
   const config = readConfig({ LOG_LEVEL: 'silent', ...settings });
-  return choosePorts({ config, log: createLogger(config) }).push;
+  return choosePush({ config, log: createLogger(config) });
 }
 
 test.for([

@@ -48,7 +48,7 @@ export class Api {
     if (!isOurs) throw offlineError();
     if (!isRefusal) return body ?? undefined;
     const { code, message, fields } = body as ErrorBody;
-    if (code === 'unauthenticated' && this.#session.token()) void this.#session.end();
+    if (code === 'unauthenticated' && this.#session.token()) void this.#session.expire();
     throw new ApiError(code, message, fields);
   }
 }

@@ -61,6 +61,8 @@ export class RemoteValue<Value> implements Query<Value> {
 
   update(change: (value: Value) => Value): void {
     this.#value.update((value) => (value === undefined ? value : change(value)));
+    // A pinned copy holds pickup details, which must leave the device when they leave the screen.
+    if (this.#source.isPinned && this.#key) this.#settle(this.#key, this.#value(), this.#failure());
   }
 
   /** Fetches run one after another, so that an older answer never replaces a newer one. */

@@ -10,6 +10,9 @@ import {
   writeToken,
 } from './device-storage';
 
+/** What someone wrote that exists nowhere but on this device. */
+const UNSENT = /\/(outbox|draft)\//;
+
 /** Who is signed in on this device, and what the device keeps for them. */
 @Injectable({ providedIn: 'root' })
 export class Session {
@@ -31,6 +34,7 @@ export class Session {
   }
 
   async begin({ token, user }: SignedIn): Promise<void> {
+    await forget((key) => !key.startsWith(`account/${user.id}/`));
     await writeToken(token);
     this.#token.set(token);
     await this.setUser(user);
@@ -57,11 +61,24 @@ export class Session {
   }
 
   /** Forgets the account, then restarts the app so that no page or service remembers it either. */
-  async end(next?: SignedIn): Promise<void> {
+  end(next?: SignedIn): Promise<void> {
+    return this.#restart(() => true, next);
+  }
+
+  /** The server has ended the session. What is unsent waits, unless someone else signs in next. */
+  async expire(): Promise<void> {
+    if (!this.#isEnding) await this.#restart((key) => !UNSENT.test(key));
+  }
+
+  async #restart(isForgotten: (key: string) => boolean, next?: SignedIn): Promise<void> {
     this.#isEnding = true;
-    await removeStored(await storedKeys('account/'));
+    await forget(isForgotten);
     await writeToken(next?.token);
     await writeStored('user', next?.user);
     location.replace('/');
   }
+}
+
+async function forget(isForgotten: (key: string) => boolean): Promise<void> {
+  await removeStored((await storedKeys('account/')).filter(isForgotten));
 }
