@@ -153,9 +153,15 @@ test('photos are shrunk and turned upright, and each failure says what to do', a
   await button(page, 'Remove photo 5').tap();
   await page.getByLabel('Name').fill('Tomato soup');
   await page.getByLabel('None of these').check();
-  const { photoUrls } = await saveDish(page, cook);
+  const { id: dishId, photoUrls } = await saveDish(page, cook);
   expect(photoUrls).toHaveLength(4);
   expect(third).toContain(photoUrls[0]);
+
+  await page.goto(`/dinners/${(await aListing(cook, { dishId })).id}`);
+  await page.getByRole('group', { name: 'Photos' }).press('ArrowRight');
+  await expect(button(page, 'Show photo 2')).toHaveAttribute('aria-current', 'true');
+  await button(page, 'Show photo 4').tap();
+  await expect(page.getByRole('img', { name: 'photo 4' })).toBeInViewport({ ratio: 0.9 });
 });
 
 test('on an iPhone, cancelling is silent, denial leads to Settings, and photos are optional', async ({
@@ -185,7 +191,9 @@ test('on an iPhone, cancelling is silent, denial leads to Settings, and photos a
   expect(photoUrls).toEqual([]);
 
   phone.script('Camera.takePhoto', { webPath: '/roll/1' });
-  phone.script('Camera.chooseFromGallery', { results: [{ webPath: '/roll/2' }, { webPath: '/roll/3' }] });
+  phone.script('Camera.chooseFromGallery', {
+    results: [{ webPath: '/roll/2' }, { webPath: '/roll/3' }],
+  });
   await page.goto(`/dishes/${id}`);
   await addPhoto(page, 'Take a photo');
   await expect(photos(page)).toHaveCount(1);

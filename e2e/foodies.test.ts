@@ -122,11 +122,22 @@ test('blocking warns of no refund, hides both people, and can be undone', async 
   await expect(carlas.getByRole('heading', { name: 'This conversation is closed' })).toBeVisible();
   await expect(carlas.getByText('See you soon')).toHaveCount(0);
 
+  async function report(phone, name) {
+    await phone.getByRole('button', { name }).tap();
+    await phone.getByRole('button', { name: 'Made me feel unsafe' }).tap();
+    await phone.getByRole('button', { name: 'Send report' }).tap();
+    await expect(phone.getByText('We’ll look into it.')).toBeVisible();
+  }
+  await carlas.goto(`/people/${dana.id}`);
+  await report(carlas, 'Report this person');
+  await carlas.goto(`/messages/${dana.id}`);
+
   await page.getByRole('searchbox').fill('carla');
   await expect(page.getByRole('heading', { name: 'Nobody by that name' })).toBeVisible();
   await page.goto('/settings/blocked');
   await expect(page.getByText('Carla Cook')).toBeVisible();
   await expectAccessible(page);
+  await report(page, 'Report Carla Cook');
   await page.getByRole('button', { name: 'Unblock Carla Cook' }).tap();
   await expect(page.getByRole('heading', { name: 'Nobody is blocked' })).toBeVisible();
   await expect(carlas.getByText('See you soon')).toBeVisible();

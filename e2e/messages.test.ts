@@ -1,7 +1,10 @@
+import { Client } from '../server/test/support/client.ts';
 import { aDiner } from '../server/test/support/scenarios.ts';
 import { expectAccessible } from './support/accessibility.ts';
 import { aPicture, bubbles, composer, say, write } from './support/chat-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
+import { tabAndPress, tabTo } from './support/keyboard.ts';
+import { askForCode } from './support/sign-in.ts';
 
 const THREAD_API = '**/api/conversations/*/messages';
 
@@ -68,6 +71,30 @@ test('the outbox queues offline, survives a restart, and sends once and in order
     await expect(photo).toHaveJSProperty('naturalWidth', 640);
     await photo.tap();
     await expect(reader.getByRole('dialog', { name: 'Photo' })).toBeVisible();
+  });
+
+  await test.step('they outlast a session that ends, for their writer alone', async () => {
+    const saved = () => page.evaluate(() => JSON.stringify(localStorage));
+    async function queueAndReturnAs(text, { email }) {
+      await page.goto(`/messages/${ben.id}`);
+      await expect(composer(page)).toBeVisible();
+      await page.context().setOffline(true);
+      await write(page, text, 'Queue');
+      await expect.poll(saved).toContain('outbox/');
+      const token = await page.evaluate(() => JSON.parse(localStorage['CapacitorStorage.token']));
+      await new Client(server.url, token).call('DELETE /session');
+      await page.context().setOffline(false);
+      await expect(page).toHaveURL('/welcome');
+      expect(await saved()).not.toContain('cache/');
+      await askForCode(page, email);
+      await page.getByRole('button', { name: 'Use this code' }).tap();
+      await expect(page).toHaveURL('/tabs/tonight');
+    }
+    await queueAndReturnAs('Third', ana);
+    await expect.poll(async () => (await received(ben, ana)).at(-1)).toBe('Third');
+    await expect.poll(saved).not.toContain('outbox/');
+    await queueAndReturnAs('Fourth', ben);
+    expect(await saved()).not.toContain('Fourth');
   });
 });
 
@@ -185,23 +212,11 @@ test('reading, replying and reporting work by keyboard alone, and text stays tex
   const markup = '<img src=x onerror=alert(1)>';
   const [ana, ben] = [await aDiner(server), await aDiner(server, { name: markup })];
   const page = await openAs(ana, '/messages', { isMobile: false, hasTouch: false });
-  async function tabTo(control) {
-    await expect(control).toBeVisible();
-    for (let presses = 0; presses < 20; presses++) {
-      if (await control.evaluate((element) => element === document.activeElement)) return;
-      await page.keyboard.press('Tab');
-    }
-    throw new Error('Tab never reached the control.');
-  }
-  async function activate(control) {
-    await tabTo(control);
-    await page.keyboard.press('Enter');
-  }
 
   await expect(page.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
   await expectAccessible(page);
   await say(ben, ana, markup);
-  await activate(page.getByRole('link', { name: markup }));
+  await tabAndPress(page.getByRole('link', { name: markup }));
   await expect(page.getByRole('heading', { name: markup })).toBeVisible();
   await tabTo(composer(page));
   await page.keyboard.type('Two');
@@ -211,11 +226,11 @@ test('reading, replying and reporting work by keyboard alone, and text stays tex
   await expect.poll(() => received(ben, ana)).toEqual([markup, 'Two\nlines', 'And one more']);
   await expect(page.locator('img[src=x]')).toHaveCount(0);
 
-  await activate(page.getByRole('button', { name: 'Report this message' }));
-  await activate(page.getByRole('button', { name: 'Send report' }));
+  await tabAndPress(page.getByRole('button', { name: 'Report this message' }));
+  await tabAndPress(page.getByRole('button', { name: 'Send report' }));
   await expect(page.getByText('Fill this in.')).toBeVisible();
   await expectAccessible(page);
-  await activate(page.getByRole('button', { name: 'Harassment' }));
-  await activate(page.getByRole('button', { name: 'Send report' }));
+  await tabAndPress(page.getByRole('button', { name: 'Harassment' }));
+  await tabAndPress(page.getByRole('button', { name: 'Send report' }));
   await expect(page.getByText('We’ll look into it.')).toBeVisible();
 });

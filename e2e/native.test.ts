@@ -101,7 +101,11 @@ test('iOS: a link survives sign-in and a refused location, the token is in the k
     .toMatchObject([{ text: expect.stringContaining("can't reach the server") }]);
 
   await page.reload();
-  await expect(page.getByText('Swipe to reserve')).toBeVisible();
+  await page.getByRole('button', { name: 'Report this dinner' }).tap();
+  await page.getByLabel('What’s wrong?').fill('Half a thought');
+  await phone.emit('App.appUrlOpen', { url: `https://dinners.example/dinners/${id}` });
+  await page.getByRole('button', { name: 'Keep editing' }).tap();
+  await expect(page.getByLabel('What’s wrong?')).toHaveValue('Half a thought');
 });
 
 test('posting ticks under the finger, and its screens keep clear of 48 px system bars', async ({

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { HOUR, MINUTE } from '#domain/time';
 import {
   aCook,
   aDiner,
@@ -79,6 +80,16 @@ test('check 11: offline, Tonight shows cached dinners with a banner and cannot r
   await expect(page.getByText(ADDRESS_LINE)).toBeVisible();
   const digits = [...reservation.pickupCode].join(' ');
   await expect(page.getByRole('img', { name: `Pickup code ${digits}` })).toBeVisible();
+
+  await test.step('the code and address leave a phone that stays offline', async () => {
+    await page.clock.setSystemTime(Date.now() + 5 * HOUR + MINUTE);
+    await page.reload();
+    await expect(page.getByText('Pho', { exact: true })).toBeVisible();
+    await expect(page.getByText(ADDRESS_LINE)).toHaveCount(0);
+    await expect
+      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .not.toMatch(/Elm St|pickupCode/);
+  });
 });
 
 test('the manifest makes the app installable, with icons of the sizes that it states', async ({

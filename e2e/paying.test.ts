@@ -26,6 +26,19 @@ const withAirwallex = base.extend({
   phone: ({ airwallex }, use) => use({ prepare: (page) => fakeCardElement(page, airwallex) }),
 });
 
+/** Like the real package, the fake keeps failing until the page is loaded afresh. */
+async function recoverFromFailedSdk(page) {
+  await page.evaluate(() => (window.airwallexIsUnreachable = true));
+  await swipeToHold(page);
+  await expect(page.getByText('The card form didn’t load.')).toBeVisible();
+  await expect(payButton(page)).toBeDisabled();
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.getByRole('button', { name: 'Restart' }).tap(),
+  ]);
+}
+
 for (const [provider, test] of Object.entries({
   simulator: withSimulator,
   Airwallex: withAirwallex,
@@ -74,6 +87,7 @@ for (const [provider, test] of Object.entries({
     const listing = await aListing(cook);
     const diner = await aDiner(server);
     const page = await openAs(diner, '/', phone);
+    if (provider === 'Airwallex') await recoverFromFailedSdk(page);
     await swipeToHold(page);
     await page.getByRole('button', { name: 'More portions' }).tap();
     await expect.poll(() => portionsLeft(cook, listing)).toBe(2);

@@ -11,6 +11,7 @@ import {
 } from '../server/test/support/scenarios.ts';
 import { expectAccessible } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
+import { tabAndPress, tabTo } from './support/keyboard.ts';
 import { confirmPickupAddress } from './support/places.ts';
 import { swipe } from './support/touch.ts';
 
@@ -87,7 +88,12 @@ test('posting again is one swipe and one tap, whatever has changed since', async
   openAs,
 }) => {
   const cook = await aCook(server);
-  const usual = { portionsTotal: 6, pricePerPortionMinor: 825, note: 'Bring a tub', audience: 'followed' };
+  const usual = {
+    portionsTotal: 6,
+    pricePerPortionMinor: 825,
+    note: 'Bring a tub',
+    audience: 'followed',
+  };
   await aListing(cook, usual);
   await moveClock(server, '2027-01-13T15:00:00Z');
   const page = await openAs(cook, '/tabs/collection');
@@ -206,31 +212,19 @@ test('a dish is added and posted by keyboard alone, and its name stays text', as
   const cook = await aCook(server);
   await aDish(cook);
   const page = await openAs(cook, '/tabs/collection');
-  const tabTo = async (control) => {
-    await expect(control).toBeVisible();
-    for (let presses = 0; presses < 40; presses++) {
-      if (await control.evaluate((element) => element === document.activeElement)) return;
-      await page.keyboard.press('Tab');
-    }
-    throw new Error(`Tab never reached ${control}`);
-  };
-  const press = async (control, key = 'Enter') => {
-    await tabTo(control);
-    await page.keyboard.press(key);
-  };
 
-  await press(page.getByRole('link', { name: 'Add dish' }));
+  await tabAndPress(page.getByRole('link', { name: 'Add dish' }));
   await tabTo(page.getByLabel('Name'));
   await page.keyboard.type(name);
-  await press(page.getByLabel('Sesame'), 'Space');
-  await press(page.getByRole('button', { name: 'Save dish' }));
+  await tabAndPress(page.getByLabel('Sesame'), 'Space');
+  await tabAndPress(page.getByRole('button', { name: 'Save dish' }));
   await expect(tileOf(page, name)).toBeVisible();
-  await press(page.getByRole('link', { name: 'Post tonight' }));
-  await press(page.locator('app-post-tonight').getByRole('button', { name }));
-  await press(page.getByRole('button', { name: 'More portions' }));
+  await tabAndPress(page.getByRole('link', { name: 'Post tonight' }));
+  await tabAndPress(page.locator('app-post-tonight').getByRole('button', { name }));
+  await tabAndPress(page.getByRole('button', { name: 'More portions' }));
   await tabTo(page.getByLabel('Price per portion'));
   await page.keyboard.type('7');
-  await press(publishButton(page));
+  await tabAndPress(publishButton(page));
 
   expect(await published(page, cook)).toMatchObject({
     dishName: name,

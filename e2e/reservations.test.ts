@@ -74,6 +74,19 @@ test('check 8: cancelling is refunded at 90 minutes, and warns of No refund at 3
   await expect(page.getByText(ADDRESS_LINE)).toHaveCount(0);
   expect(await read(early)).toMatchObject({ status: 'refunded', refundStatus: 'done' });
 
+  await test.step('a refund that is slow, or fails, says so', async () => {
+    const cancelled = { ...(await read(early)), status: 'cancelled_by_diner' };
+    for (const [refundStatus, words] of [
+      ['pending', 'Your refund of £8.00 is on its way.'],
+      ['failed', 'Your refund of £8.00 didn’t go through.'],
+    ]) {
+      const json = { ...cancelled, refundStatus };
+      await page.route(`**/api/reservations/${early.id}`, (route) => route.fulfill({ json }));
+      await page.reload();
+      await expect(page.getByText(`You cancelled. ${words}`)).toBeVisible();
+    }
+  });
+
   await moveClock(server, today('17:30'));
   await page.goto(`/reservations/${late.id}`);
   await cancel.tap();

@@ -1,4 +1,12 @@
-import { aCook, aDiner, aListing, moveClock, today } from '../server/test/support/scenarios.ts';
+import {
+  aCook,
+  aDiner,
+  aHold,
+  aListing,
+  CARDS,
+  moveClock,
+  today,
+} from '../server/test/support/scenarios.ts';
 import { expectAccessible } from './support/accessibility.ts';
 import {
   dinnerCard,
@@ -9,37 +17,29 @@ import {
   upcoming,
 } from './support/diner.ts';
 import { expect, test } from './support/fixtures.ts';
-
-async function tabTo(control) {
-  const hasFocus = () => control.evaluate((element) => element === document.activeElement);
-  for (let presses = 0; presses < 40 && !(await hasFocus()); presses++) {
-    await control.page().keyboard.press('Tab');
-  }
-  await expect(control).toBeFocused();
-}
+import { tabAndPress, tabTo } from './support/keyboard.ts';
 
 test('a diner with an allergy reserves by keyboard alone', async ({ server, openAs }) => {
-  await aListing(await aCook(server), { dish: { allergens: ['gluten', 'molluscs'] } });
+  const listing = await aListing(await aCook(server), {
+    dish: { allergens: ['gluten', 'molluscs'] },
+  });
   const diner = await aDiner(server);
   await diner.call('PATCH /me', { body: { avoidAllergens: ['shellfish'] } });
   const page = await openAs(diner);
   await expect(dinnerCard(page)).toContainText('Molluscs: you avoid this');
 
-  await tabTo(page.getByRole('button', { name: 'Reserve Lentil dal' }));
-  await page.keyboard.press('Enter');
+  await tabAndPress(page.getByRole('button', { name: 'Reserve Lentil dal' }));
   await expect(page.getByText('Free cancellation until 17:00')).toBeVisible();
   await expect(payButton(page)).toBeEnabled();
   await tabTo(page.getByRole('radio', { name: '18:00' }));
   await page.keyboard.press('ArrowRight');
-  await tabTo(payButton(page));
-  await page.keyboard.press('Enter');
+  await tabAndPress(payButton(page));
   await expect(page.getByRole('checkbox', { name: 'contains molluscs' })).toBeFocused();
   await expect(page.getByText('Tick this to continue')).toBeVisible();
   await expectAccessible(page);
 
   await page.keyboard.press('Space');
-  await tabTo(payButton(page));
-  await page.keyboard.press('Enter');
+  await tabAndPress(payButton(page));
   await expect(page.getByText('Your dinner is confirmed')).toBeFocused();
   await expect(page.locator('ion-modal').getByText('Molluscs: you avoid this')).toBeVisible();
   const [reservation] = await upcoming(diner);
@@ -49,6 +49,24 @@ test('a diner with an allergy reserves by keyboard alone', async ({ server, open
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(await upcoming(diner)).toMatchObject([{ status: 'confirmed' }]);
+
+  await test.step('an unpaid hold is paid for later, past a decline', async () => {
+    const hold = await aHold(diner, listing, 2);
+    await page.goto(`/reservations/${hold.id}`);
+    await tabAndPress(page.getByRole('button', { name: 'Continue to payment' }));
+    await expect(page.getByText('You’ve already paid for 1 portion of this dinner')).toBeVisible();
+    await page.getByRole('checkbox', { name: 'contains molluscs' }).check();
+    await page.getByLabel('Card number').fill(CARDS.declined);
+    await tabAndPress(payButton(page));
+    await expect(page.getByRole('alert')).toContainText('Your card was declined');
+    await page.getByLabel('Card number').fill(CARDS.good);
+    await tabAndPress(payButton(page));
+    await expect(page.getByText('Paid £16.00')).toBeFocused();
+    const paid = (await upcoming(diner)).find(({ portions }) => portions === 2);
+    await page.keyboard.press('Escape');
+    await expect(page).toHaveURL(`/reservations/${paid.id}`);
+    await expect(page.getByRole('img', { name: 'Pickup code' })).toHaveText(paid.pickupCode);
+  });
 });
 
 test('the sheet follows the clock, keeps Pay clear of the system bars, and lets go on Back', async ({
@@ -80,6 +98,15 @@ test('the sheet follows the clock, keeps Pay clear of the system bars, and lets 
   await expect(page).toHaveURL('/tabs/tonight');
   await expect(dinnerCard(page)).toContainText('2 left');
   expect(await upcoming(diner)).toEqual([]);
+
+  await test.step('Back closes it also after a reload with it open', async () => {
+    await swipeToHold(page);
+    await page.reload();
+    await swipeToHold(page);
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(dinnerCard(page)).toContainText('2 left');
+  });
 
   await swipeToHold(page);
   await moveClock(server, today('18:50'));

@@ -61,6 +61,7 @@ test('scrolling holds nothing and loads more, and a card is never stale', async 
   await expect(card).toContainText('4 left');
 
   await card.getByRole('link').tap();
+  await page.getByRole('button', { name: 'Reserve', exact: true }).focus();
   await swipe(page.getByText('Swipe to reserve'));
   await page.getByRole('button', { name: 'More portions' }).tap();
   await expect(payButton(page)).toHaveText('Pay £16.00');
@@ -68,6 +69,7 @@ test('scrolling holds nothing and loads more, and a card is never stale', async 
   await expectReserved(page);
   await page.getByRole('button', { name: 'Done' }).tap();
   await expect(page.getByRole('link', { name: 'Show pickup code' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Dinner', level: 1 })).toBeFocused();
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(card).toContainText('2 left');
 

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { PHOTO_URL_PREFIX } from '#domain/photos';
 import { aCook, aDiner, aListing, aPickup, moveClock } from '../server/test/support/scenarios.ts';
 import { expectAccessible } from './support/accessibility.ts';
+import { aPicture } from './support/chat-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const NOTE = 'Thank you, it tasted of home. <b>Truly</b> '.padEnd(120, 'm');
@@ -28,6 +31,27 @@ test('check 7: one warm note reaches the cook, a second is refused, and editing 
   await page.reload();
   await expect(text).toHaveValue(NOTE);
   await expectAccessible(page);
+
+  await test.step('a refusal of its photo is shown, and keeps the focus', async () => {
+    const chooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Add photo' }).tap();
+    const file = { name: 'dal.jpg', mimeType: 'image/jpeg', buffer: await aPicture() };
+    await (await chooser).setFiles(file);
+    await expect(page.getByRole('img', { name: 'Your photo' })).toBeVisible();
+    const send = page.getByRole('button', { name: 'Send note' });
+    await page.route(
+      '**/api/reservations/*/note',
+      async (route) => {
+        await expect(send).not.toBeFocused();
+        const photoUrl = PHOTO_URL_PREFIX + randomUUID();
+        await route.continue({ postData: { ...route.request().postDataJSON(), photoUrl } });
+      },
+      { times: 1 },
+    );
+    await send.press('Enter');
+    await expect(page.getByText('Upload the photo again.')).toBeVisible();
+    await expect(send).toBeFocused();
+  });
   await page.getByRole('button', { name: 'Send note' }).tap();
   await expect(page.getByRole('link', { name: 'Edit your note' })).toBeVisible();
 
@@ -38,6 +62,9 @@ test('check 7: one warm note reaches the cook, a second is refused, and editing 
   await second.getByRole('button', { name: 'Notes' }).tap();
   await expect(second.getByText(NOTE)).toBeVisible();
   await expect(second.getByRole('img', { name: '5 of 5 hearts' })).toBeVisible();
+  const photo = second.getByRole('img', { name: 'Photo with the note' });
+  await photo.scrollIntoViewIfNeeded();
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
 
   const kitchen = await openAs(cook, '/tabs/reservations');
   await kitchen.getByRole('button', { name: 'Notes 1' }).tap();

@@ -15,6 +15,7 @@ export async function fakeCardElement(page: Page, airwallex) {
     let isReady = false;
     return {
       async init({ env, enabledElements }) {
+        if (window.airwallexIsUnreachable) throw new Error('Failed to load Airwallex SDK scripts');
         isReady = env === 'demo' && enabledElements.includes('payments');
       },
       async createElement(type, { authFormContainer }) {

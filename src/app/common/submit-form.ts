@@ -11,6 +11,7 @@ export async function submitForm<Model extends object>(
   action: (value: Model) => Promise<unknown>,
 ): Promise<string | undefined> {
   const fields = form as unknown as Partial<Record<string, FieldTree<unknown>>>;
+  const pressed = document.activeElement as HTMLElement | null;
   let failure: string | undefined;
   await submit(form, async () => {
     try {
@@ -28,5 +29,11 @@ export async function submitForm<Model extends object>(
     }
   });
   form().errorSummary()[0]?.fieldTree().focusBoundControl();
+  if (failure) requestAnimationFrame(() => refocus(pressed));
   return failure;
+}
+
+/** A button loses the focus when it is disabled for the wait. */
+function refocus(pressed: HTMLElement | null): void {
+  if (document.activeElement === document.body) pressed?.focus();
 }

@@ -1,7 +1,7 @@
 import type { ViewContainerRef } from '@angular/core';
 import { ERRORS } from '#domain/errors';
 import type { CardForm } from '../interfaces/card-form';
-import { loadAirwallex } from './airwallex-sdk';
+import { AirwallexSdk } from './airwallex-sdk';
 
 const CHALLENGE_ID = 'card-challenge';
 
@@ -12,7 +12,7 @@ export async function mountAirwallexCard(
 ): Promise<CardForm> {
   const host = place.element.nativeElement as HTMLElement;
   const { color, fontSize } = getComputedStyle(host);
-  const sdk = await loadAirwallex({ env, enabledElements: ['payments'] });
+  const sdk = await place.injector.get(AirwallexSdk).load({ env, enabledElements: ['payments'] });
   const card = await sdk.createElement('card', {
     authFormContainer: CHALLENGE_ID,
     style: { base: { color, fontSize } },

@@ -1,12 +1,13 @@
 import type { Payouts } from '@airwallex/components-sdk';
 import { inject, Injectable } from '@angular/core';
-import { loadAirwallex } from './airwallex-sdk';
+import { AirwallexSdk } from './airwallex-sdk';
 import { Api } from './api';
 import { Session } from './session';
 
 @Injectable({ providedIn: 'root' })
 export class AirwallexPayouts {
   readonly #api = inject(Api);
+  readonly #sdk = inject(AirwallexSdk);
   readonly #user = inject(Session).user;
 
   /** The server sees only the challenge (PKCE), so its code opens the form on this device alone. */
@@ -16,7 +17,7 @@ export class AirwallexPayouts {
     const { authCode, clientId } = await this.#api.call('POST /earnings/account/authorization', {
       body: { codeChallenge: toBase64Url(new Uint8Array(digest)) },
     });
-    const { createElement } = await loadAirwallex({
+    const { createElement } = await this.#sdk.load({
       env,
       enabledElements: ['payouts'],
       authCode,

@@ -53,6 +53,7 @@ export class Sheets {
     const closed = modal.onDidDismiss<Result>().then(async ({ data }) => {
       this.#open.splice(depth - 1, 1);
       if (depthInHistory() === depth) await stepBack();
+      if (depth === 1) setTimeout(catchLostFocus);
       return data;
     });
     this.#open.push({ modal, closed });
@@ -99,12 +100,23 @@ export class Sheets {
   }
 }
 
+/** Ionic returns the focus to the button that opened a sheet, which may have gone meanwhile. */
+function catchLostFocus(): void {
+  if (document.activeElement !== document.body) return;
+  const heading = Array.from(document.querySelectorAll('h1')).find((one) => one.offsetParent);
+  heading?.setAttribute('tabindex', '-1');
+  heading?.focus();
+}
+
 function depthInHistory(): number {
   return (history.state as { sheets?: number } | null)?.sheets ?? 0;
 }
 
 function markInHistory(sheets: number): void {
-  history.pushState({ ...(history.state as object | null), sheets }, '');
+  const state = history.state as object | null;
+  // After a reload, or Forward, this entry may still bear the mark of a sheet that is gone.
+  history.replaceState({ ...state, sheets: sheets - 1 }, '');
+  history.pushState({ ...state, sheets }, '');
 }
 
 function stepBack(): Promise<unknown> {

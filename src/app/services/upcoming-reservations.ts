@@ -1,5 +1,8 @@
-import { inject, Injectable } from '@angular/core';
+import { effect, inject, Injectable, untracked } from '@angular/core';
+import type { Reservation } from '#domain/api/reservations';
+import { NO_SHOW_AFTER } from '#domain/reservation-terms';
 import { pagedQuery } from './query';
+import { ServerConfig } from './server-config';
 import { Session } from './session';
 
 /** The device's only copy of pickup codes and addresses, which keeps them readable offline. */
@@ -12,4 +15,20 @@ export class UpcomingReservations {
     refreshOn: ['reservations'],
     save: 'everything',
   });
+
+  constructor() {
+    const { now } = inject(ServerConfig);
+    // Offline, no server says that a reservation is over, so the clock takes its details away.
+    effect(() => {
+      const isOver = ({ pickupCode, dinner }: Reservation): boolean =>
+        !!pickupCode && now().getTime() >= Date.parse(dinner.pickupEnd) + NO_SHOW_AFTER;
+      if (!this.list.items().some(isOver)) return;
+      const items = this.list
+        .items()
+        .map((held) =>
+          isOver(held) ? { ...held, pickupCode: undefined, address: undefined } : held,
+        );
+      untracked(() => this.list.update((page) => ({ ...page, items })));
+    });
+  }
 }
