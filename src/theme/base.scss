@@ -96,6 +96,12 @@ ion-icon {
   outline: none;
 }
 
+// Money and codes. At a glance, the display face's 7 can pass for a 2.
+.figure {
+  font-weight: 700;
+  line-height: 1.2;
+}
+
 .muted {
   color: var(--muted);
 }

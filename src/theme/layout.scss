@@ -23,6 +23,13 @@
   background: var(--surface);
 }
 
+@media (width >= 900px) {
+  ion-footer .action-bar {
+    border-top: 0;
+    background: var(--ground);
+  }
+}
+
 .stack {
   display: flex;
   flex-direction: column;

@@ -12,7 +12,7 @@
         <h2>
           <a [routerLink]="['/dinners', shown.id]">{{ shown.dishName }}</a>
         </h2>
-        <p class="display price">{{ shown.pricePerPortionMinor | money: shown.currency }}</p>
+        <p class="figure price">{{ shown.pricePerPortionMinor | money: shown.currency }}</p>
       </div>
       <div class="row">
         <app-avatar [person]="shown.cook" [size]="40" />

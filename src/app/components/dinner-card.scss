@@ -71,7 +71,7 @@ app-dish-photo {
 }
 
 .price {
-  font-size: 1.3125rem;
+  font-size: 1.1875rem;
 }
 
 a {

@@ -22,7 +22,6 @@
   padding-inline-start: 0.2em;
   color: var(--herb);
   font-size: min(4rem, 20vw);
-  font-variant-numeric: lining-nums;
   letter-spacing: 0.2em;
   white-space: nowrap;
 }

@@ -13,7 +13,7 @@ import { PickupAddress } from './pickup-address';
     <div class="hem gingham"></div>
     <div class="stub">
       <p class="small muted">Tell {{ cookName() }} this pickup code</p>
-      <p class="code display" role="img" [attr.aria-label]="'Pickup code ' + spokenCode()">
+      <p class="code figure" role="img" [attr.aria-label]="'Pickup code ' + spokenCode()">
         {{ held.pickupCode }}
       </p>
       <p>

@@ -25,23 +25,25 @@ import { ReportSheet } from '../report/report.sheet';
             @for (person of blocked.items(); track person.id) {
               <li>
                 <app-person-row [person]="person" [isLinked]="false">
-                  <button
-                    type="button"
-                    class="button quiet"
-                    [attr.aria-label]="'Report ' + person.displayName"
-                    (click)="report(person.id)"
-                  >
-                    Report
-                  </button>
-                  <button
-                    type="button"
-                    class="button outline compact"
-                    [attr.aria-label]="'Unblock ' + person.displayName"
-                    (click)="blocks.unblock(person)"
-                  >
-                    Unblock
-                  </button>
-                </app-person-row>
+                  <div class="row">
+                    <button
+                      type="button"
+                      class="button quiet"
+                      [attr.aria-label]="'Report ' + person.displayName"
+                      (click)="report(person.id)"
+                    >
+                      Report
+                    </button>
+                    <button
+                      type="button"
+                      class="button outline compact"
+                      [attr.aria-label]="'Unblock ' + person.displayName"
+                      (click)="blocks.unblock(person)"
+                    >
+                      Unblock
+                    </button>
+                  </div></app-person-row
+                >
               </li>
             }
           </ul>

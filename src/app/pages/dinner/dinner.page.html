@@ -22,17 +22,17 @@
           <h2 class="name">{{ dinner.dishName }}</h2>
           <div class="wrap">
             <p class="price">
-              <span class="display">{{
-                dinner.pricePerPortionMinor | money: dinner.currency
-              }}</span>
+              <span class="figure">{{ dinner.pricePerPortionMinor | money: dinner.currency }}</span>
               <span class="small muted"> a portion</span>
             </p>
-            @for (tag of dinner.dishSnapshot.tags; track tag) {
-              <span class="tag">{{ tagNames[tag] }}</span>
-            }
-            <span class="tag" [class.herb]="!unavailable()">
-              {{ unavailable() ?? dinner.portionsLeft + ' left' }}
-            </span>
+            <p class="wrap">
+              @for (tag of dinner.dishSnapshot.tags; track tag) {
+                <span class="tag">{{ tagNames[tag] }}</span>
+              }
+              <span class="tag" [class.herb]="!unavailable()">
+                {{ unavailable() ?? dinner.portionsLeft + ' left' }}
+              </span>
+            </p>
           </div>
           @if (dinner.dishSnapshot.description; as description) {
             <p class="written">{{ description }}</p>

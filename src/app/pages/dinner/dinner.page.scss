@@ -5,7 +5,7 @@
 .price {
   margin-inline-end: auto;
 
-  .display {
+  .figure {
     font-size: 1.375rem;
   }
 }
@@ -16,7 +16,7 @@
 
 .reserved > * {
   flex: 1 1 auto;
-  padding-inline: 14px;
+  padding-inline: 10px;
 }
 
 // On a desktop the photos stay in view beside the details.

@@ -17,11 +17,11 @@ import { WeeklyChart } from './weekly-chart';
     <dl class="wrap">
       <div>
         <dt class="small muted">Available ({{ currency }})</dt>
-        <dd class="display available">{{ balance().availableMinor | money: currency }}</dd>
+        <dd class="figure available">{{ balance().availableMinor | money: currency }}</dd>
       </div>
       <div>
         <dt class="small muted">Pending</dt>
-        <dd class="display">{{ balance().pendingMinor | money: currency }}</dd>
+        <dd class="figure">{{ balance().pendingMinor | money: currency }}</dd>
       </div>
     </dl>
     @if (balance().availableMinor < 0) {
@@ -36,7 +36,7 @@ import { WeeklyChart } from './weekly-chart';
       flex: 1 1 auto;
     }
     dd {
-      font-size: min(2rem, 12vw);
+      font-size: min(1.875rem, 12vw);
     }
     .available {
       color: var(--herb);

@@ -12,7 +12,7 @@ import type { HistoryLine } from './history-lines';
       }
     </div>
     <p class="amount stack">
-      <span class="display">{{ line().amount }}</span>
+      <span class="figure">{{ line().amount }}</span>
       <span class="tag" [class]="line().status.tone">{{ line().status.label }}</span>
     </p>
   `,
@@ -28,7 +28,6 @@ import type { HistoryLine } from './history-lines';
       gap: 4px;
       align-items: end;
       margin-inline-start: auto;
-      font-size: 1.125rem;
     }
   `,
 })

@@ -4,12 +4,13 @@
     <app-avatar [person]="diner" />
     <div class="grow">
       <strong>{{ diner.displayName }}</strong>
+      @if (diner.isSample) {
+        <span class="small muted"> (sample)</span>
+      }
       <p class="wrap small muted">
         {{ portions() }}
         <span class="tag" [class]="status().tone">{{ status().label }}</span>
-        @if (diner.isSample) {
-          <span class="tag">Sample</span>
-        }
+
         {{ status().reason }}
       </p>
     </div>

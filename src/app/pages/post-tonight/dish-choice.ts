@@ -30,7 +30,7 @@ import { DishPhoto } from '../../components/dish-photo';
       border-radius: var(--radius-small);
     }
     .stack {
-      flex-basis: 7rem;
+      flex-basis: 5.25rem;
       gap: 4px;
     }
     .display {

@@ -28,6 +28,9 @@ import { DEVICE_ZONE, type PostForm } from './post-form';
         flex-basis: 7.5rem;
       }
     }
+    .pair > app-text-field.grow {
+      flex-basis: 10.5rem;
+    }
     app-stepper {
       min-height: 48px;
     }

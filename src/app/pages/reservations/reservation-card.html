@@ -26,7 +26,7 @@
         <span class="muted">{{ held.address?.line }}</span>
       </p>
       <span class="visually-hidden">Pickup code</span>
-      <span class="code display">{{ held.pickupCode }}</span>
+      <span class="code figure">{{ held.pickupCode }}</span>
     </div>
   }
 </a>

@@ -37,7 +37,7 @@ import { ServerConfig } from '../../services/server-config';
     .code {
       color: var(--herb);
       font-size: 1.75rem;
-      font-variant-numeric: lining-nums;
+
       letter-spacing: 0.12em;
     }
     .button,

@@ -2,7 +2,10 @@
 @let refusal = checkout.refusal();
 <app-sheet-frame [heading]="paid ? 'Reserved' : 'Reserve'">
   <app-dinner-row [dinner]="shown()">
-    <p class="small muted">{{ shown().cook.displayName }} · {{ shown().areaLabel }}</p>
+    <p class="small muted">
+      {{ shown().cook.displayName }}{{ shown().cook.isSample ? ' (sample)' : '' }} ·
+      {{ shown().areaLabel }}
+    </p>
   </app-dinner-row>
   @if (paid) {
     <p #outcome class="callout herb" tabindex="-1">

@@ -35,15 +35,14 @@ app-private-photo {
   aspect-ratio: 4 / 3;
 }
 
-// A flag beside every bubble would look hostile: it shows on the one that is touched.
+// A flag beside every bubble would look hostile: it shows on the newest, and on one that is touched.
 .icon-button {
   margin-block: -2px;
   color: var(--muted);
   font-size: 17px;
-  opacity: 0;
+  opacity: var(--flag-opacity, 0);
 
   :host(:hover) &,
-  :host(.ends-run) &,
   &:focus {
     opacity: 1;
   }

@@ -24,7 +24,7 @@
   }
   <div role="log">
     @for (row of rows(); track row.key) {
-      <div>
+      <div [class.received]="!row.isOwn">
         @if (row.day) {
           <p class="day muted">{{ row.day }}</p>
         }

@@ -49,6 +49,12 @@ import { ThreadScroller } from './thread-scroller';
       margin-block: 0 -100vh;
       padding-block: 0 100vh;
     }
+    app-page-header {
+      border-bottom: 1px solid var(--line);
+    }
+    div:nth-last-child(1 of .received) {
+      --flag-opacity: 1;
+    }
     .sample {
       flex: none;
       font-size: 13px;

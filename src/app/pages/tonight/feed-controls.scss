@@ -15,7 +15,7 @@
 
 .where {
   display: flex;
-  flex: 1 1 10.5rem;
+  flex: 1 1 7.5rem;
   min-width: 0;
   max-width: 22rem;
   border-radius: 22px;
@@ -66,4 +66,19 @@ option {
 .view {
   margin-inline-start: auto;
   font-size: 20px;
+}
+
+// Still one row on the narrowest phones.
+@media (width < 380px) {
+  :host {
+    font-size: 0.8125rem;
+  }
+
+  .area ion-icon {
+    display: none;
+  }
+
+  .choice {
+    padding-inline: 9px;
+  }
 }
