@@ -72,11 +72,7 @@ await rm(OUTPUT, { recursive: true, force: true });
 const storage = await freshStorage({});
 const server = await spawnServer({ SAMPLE_DATA: 'on', ...storage.settings });
 try {
-  await using browser = await chromium.launch({
-    ...launchOptions,
-    // Time fields follow the browser's own language, not the page's.
-    env: { ...process.env, LANGUAGE: 'en_GB' },
-  });
+  await using browser = await chromium.launch(launchOptions);
   await shootAll(server, browser);
 } finally {
   await server.kill();
