@@ -20,6 +20,7 @@ test('check 12: with location denied, a typed address sets the area and lists lo
   const newcomer = await signIn(server);
   const page = await openAs(newcomer);
 
+  await expect(page.getByLabel('Name')).toHaveValue('');
   await page.getByLabel('Name').fill('A');
   await page.getByRole('button', { name: 'Continue' }).tap();
   await expect(page.getByLabel('Name')).toHaveAccessibleDescription(/at least 2/);

@@ -126,6 +126,17 @@ test('posting again is one swipe and one tap, whatever has changed since', async
   });
   await page.goBack();
   await expect(page).toHaveURL('/tabs/collection');
+
+  await test.step('a draft outlasts the times that were suggested with it', async () => {
+    await swipe(tileOf(page, 'Lentil dal'));
+    await page.getByLabel('Note').fill('Extra ginger tonight');
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Extra ginger'));
+    await backToCollection('2027-01-16T13:05:00Z');
+    expect(await postAgain()).toMatchObject({
+      note: 'Extra ginger tonight',
+      pickupStart: '2027-01-16T13:30:00.000Z',
+    });
+  });
 });
 
 test('prices are read as people type them, and nothing typed is lost or posted twice', async ({

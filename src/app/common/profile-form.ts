@@ -8,13 +8,16 @@ export interface ProfileValues {
   photoUrls: string[];
 }
 
+/** What the server calls someone who has not given a name yet. */
+const UNNAMED = 'New neighbour';
+
 export const profileRules = schema<ProfileValues>((path) =>
   validateStandardSchema(path, profileInput.pick({ displayName: true, bio: true })),
 );
 
 export function profileValues(user: User | undefined): WritableSignal<ProfileValues> {
   return signal({
-    displayName: user?.displayName ?? '',
+    displayName: user && user.displayName !== UNNAMED ? user.displayName : '',
     bio: user?.bio ?? '',
     photoUrls: user?.photoUrl ? [user.photoUrl] : [],
   });

@@ -9,24 +9,32 @@ interface Saved<Value> {
 
 /**
  * Keeps a form's value on the device, so that neither Back nor a restart loses it. `key` gives
- * `undefined` until the form has been filled in. Call it in an injection context.
+ * `undefined` until the form has been filled in. `renew` replaces the parts of an old value that
+ * time alone changes. Call it in an injection context.
  */
 export function keepDraft<Value>(
   key: () => string | undefined,
   model: WritableSignal<Value>,
+  renew: (old: Value, fresh: Value) => Value = (old) => old,
 ): Draft {
   const session = inject(Session);
   const wanted = computed(key);
   const kept = signal<{ key: string; original: Value } | undefined>(undefined);
   const isRestored = signal(false);
 
+  function valueToRestore(saved: Saved<Value>, fresh: Value): Value {
+    if (isSame(saved.original, fresh)) return saved.value;
+    // A draft of something that has changed since would undo that change.
+    return isSame(renew(saved.original, fresh), fresh) ? renew(saved.value, fresh) : fresh;
+  }
+
   async function restore(name: string): Promise<void> {
     const original = model();
     const saved = await session.read<Saved<Value>>(`draft/${name}`);
     if (name !== wanted()) return;
-    // A draft of something that has changed since would undo that change.
-    const fits = saved !== undefined && isSame(saved.original, original) && model() === original;
-    if (fits) model.set(saved.value);
+    const value = saved ? valueToRestore(saved, original) : original;
+    const fits = model() === original && !isSame(value, original);
+    if (fits) model.set(value);
     isRestored.set(fits);
     kept.set({ key: `draft/${name}`, original });
   }

@@ -83,10 +83,14 @@ export default class PostTonightPage {
   protected readonly dish = computed(() => this.#listedDish() ?? this.fetchedDish.value());
 
   protected readonly post = new PostForm(this.dish);
-  protected readonly draft = keepDraft(() => {
-    const dish = this.dish();
-    return dish && `post/${dish.id}`;
-  }, this.post.model);
+  protected readonly draft = keepDraft(
+    () => {
+      const dish = this.dish();
+      return dish && `post/${dish.id}`;
+    },
+    this.post.model,
+    (old, { startTime, endTime }) => ({ ...old, startTime, endTime }),
+  );
   protected readonly hasDeclared = signal(false);
   protected readonly failure = signal<string | undefined>(undefined);
 
