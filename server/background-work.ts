@@ -16,7 +16,11 @@ import { tellFollowers } from './services/listings/tell-followers.ts';
 import { forgetOldNotices } from './services/notices/forget-old-notices.ts';
 import { newDinnerPushJob, noticePushJob } from './services/notices/push-notice.ts';
 import { expireHolds } from './services/payments/expire-holds.ts';
-import { reconcile, reconcileDisputes } from './services/payments/reconcile.ts';
+import {
+  reconcile,
+  reconcileDisputes,
+  reconcileOutsideRefunds,
+} from './services/payments/reconcile.ts';
 import { syncPaymentJob } from './services/payments/sync-payment.ts';
 import { syncRefundJob } from './services/payments/sync-refund.ts';
 import { removePhotoFiles } from './services/photos/photo-files.ts';
@@ -46,6 +50,7 @@ export const SWEEPS: Sweep[] = [
   remindDiners,
   markNoShows,
   reconcileDisputes,
+  reconcileOutsideRefunds,
   releaseEarnings,
   payCooks,
   reconcile,

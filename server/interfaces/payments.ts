@@ -22,6 +22,13 @@ export interface ProviderRefund {
   status: RefundStatus;
 }
 
+/** A refund that exists at the provider, whoever made it. */
+export interface MadeRefund extends ProviderRefund {
+  id: string;
+  intentId: string;
+  amountMinor: number;
+}
+
 export interface Dispute {
   id: string;
   intentId: string;
@@ -46,8 +53,10 @@ export interface Payments {
   getIntent(id: string): Promise<Intent>;
   /** Gives the intent as it then stands, which is not cancelled if it was too late for that. */
   cancelIntent(id: string): Promise<Intent>;
+  /** Refunds made in the provider's console count towards the amount. */
   refund(request: MoneyRequest & { intentId: string }): Promise<ProviderRefund>;
-  getRefund(id: string): Promise<ProviderRefund>;
+  getRefund(id: string): Promise<MadeRefund>;
+  recentRefunds(): Promise<MadeRefund[]>;
   getDispute(id: string): Promise<Dispute>;
   recentDisputes(): Promise<Dispute[]>;
   /** Refuses a forged, stale or malformed webhook. Gives nothing for an event that we don't use. */

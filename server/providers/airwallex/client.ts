@@ -35,6 +35,11 @@ export function listOf<Item extends z.ZodType>(item: Item): z.ZodType<z.output<I
   return z.object({ items: z.array(item).nullish() }).transform(({ items }) => items ?? []);
 }
 
+/** As the filters of lists take it: whole seconds, with a zone. */
+export function timeAgo(milliseconds: number): string {
+  return `${new Date(Date.now() - milliseconds).toISOString().slice(0, 19)}Z`;
+}
+
 export interface AirwallexClient {
   /** A GET, or a POST if there is a body. */
   call<Reply>(path: string, reply: z.ZodType<Reply>, body?: object): Promise<Reply>;

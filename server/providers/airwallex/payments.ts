@@ -4,13 +4,13 @@ import { toMajor } from '#domain/money';
 import { DAY } from '#domain/time';
 import { readSignedWebhook } from '../../common/signed-webhook.ts';
 import type { Dispute, Intent, Payments } from '../../interfaces/payments.ts';
-import { type AirwallexClient, isRefusal, listOf } from './client.ts';
-import { dispute, intent, refund } from './resources.ts';
+import { type AirwallexClient, isRefusal, listOf, timeAgo } from './client.ts';
+import { createAirwallexRefunds } from './refunds.ts';
+import { dispute, intent } from './resources.ts';
 import { webhookEvent } from './webhook.ts';
 
 /** Well beyond the three days for which Airwallex sends a webhook again. */
 const DISPUTES_LOOKBACK = 14 * DAY;
-const CANNOT_REFUND = ['invalid_status_for_operation', 'amount_above_limit'];
 
 const disputePage = z.object({
   items: z.array(dispute).nullish(),
@@ -53,30 +53,14 @@ export function createAirwallexPayments(client: AirwallexClient, webhookSecret: 
       }
     },
 
-    async refund({ requestId, intentId, amountMinor, currency }) {
-      try {
-        return await client.call('/pa/refunds/create', refund, {
-          request_id: requestId,
-          payment_intent_id: intentId,
-          amount: toMajor(amountMinor, currency),
-        });
-      } catch (error) {
-        if (!isRefusal(error, 'duplicate_request', ...CANNOT_REFUND)) throw error;
-        const made = await client.call(`/pa/refunds?payment_intent_id=${intentId}`, listOf(refund));
-        // The operator may also have made this very refund in Airwallex's console.
-        const ours =
-          made.find((earlier) => earlier.requestId === requestId) ??
-          made.find((other) => other.status !== 'failed' && other.amountMinor === amountMinor);
-        const isRepeat = isRefusal(error, 'duplicate_request');
-        return ours ?? { id: null, status: isRepeat ? 'pending' : 'failed' };
-      }
-    },
-    getRefund: (id) => client.call(`/pa/refunds/${id}`, refund),
+    ...createAirwallexRefunds(client),
 
     getDispute: (id) => client.call(`/pa/payment_disputes/${id}`, dispute),
     async recentDisputes() {
-      const since = new Date(Date.now() - DISPUTES_LOOKBACK).toISOString().slice(0, 19);
-      const query = new URLSearchParams({ from_updated_at: `${since}Z`, size: '100' });
+      const query = new URLSearchParams({
+        from_updated_at: timeAgo(DISPUTES_LOOKBACK),
+        size: '100',
+      });
       const disputes: Dispute[] = [];
       for (;;) {
         const page = await client.call(`/pa/payment_disputes?${query.toString()}`, disputePage);

@@ -58,13 +58,15 @@ export const refund = z
   .object({
     id: z.string(),
     request_id: z.string().nullish(),
+    payment_intent_id: z.string(),
     amount: z.number(),
     currency: z.string(),
     status: z.string(),
   })
-  .transform(({ id, request_id, amount, currency, status }) => ({
+  .transform(({ id, request_id, payment_intent_id, amount, currency, status }) => ({
     id,
     requestId: request_id,
+    intentId: payment_intent_id,
     amountMinor: toMinor(amount, currency),
     status: REFUND_STATUSES[status] ?? 'pending',
   }));
@@ -87,13 +89,13 @@ export const dispute = z
     status: z.string(),
   })
   .transform(({ id, payment_intent_id, amount, currency, stage, status }): Dispute => {
-    // A request for information that nobody answered has taken no money.
-    const hasLapsed = stage === 'RFI' && status === 'EXPIRED';
+    // A request for information takes no money itself. Accepting one makes an ordinary refund.
+    const tookNothing = stage === 'RFI' && ['EXPIRED', 'ACCEPTED'].includes(status);
     return {
       id,
       intentId: payment_intent_id,
       amountMinor: toMinor(amount, currency),
-      status: hasLapsed ? 'won' : (DISPUTE_STATUSES[status] ?? 'open'),
+      status: tookNothing ? 'won' : (DISPUTE_STATUSES[status] ?? 'open'),
     };
   });
 

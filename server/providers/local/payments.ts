@@ -70,9 +70,10 @@ export function createSimulatedPayments({ db }: Basics): Payments {
       return { id: refunded?.refundId ?? null, status: refunded ? 'settled' : 'failed' };
     },
     async getRefund(id) {
-      await intents.where('refundId', '=', id).executeTakeFirstOrThrow();
-      return { id, status: 'settled' };
+      const intent = await intents.where('refundId', '=', id).executeTakeFirstOrThrow();
+      return { id, intentId: intent.id, amountMinor: intent.amountMinor, status: 'settled' };
     },
+    recentRefunds: () => Promise.resolve([]),
 
     getDispute: () => Promise.reject(notFound()),
     recentDisputes: () => Promise.resolve([]),

@@ -5,15 +5,16 @@ import { AppError } from '../../common/errors.ts';
 import type { Trx } from '../../db/schema.ts';
 import { book } from '../earnings/ledger.ts';
 import { notify } from '../notices/notify.ts';
-import { advance } from '../reservations/advance.ts';
 import { lockReservation } from '../reservations/lock.ts';
+import { isCharged, refundInFull } from '../reservations/refund-in-full.ts';
 
-/** The operator sides with the diner. Earnings that were already released are taken back. */
+/** The operator sides with the diner. */
 export async function refundHeld(ctx: Context, trx: Trx, reservationId: string): Promise<void> {
   const reservation = await lockReservation(trx, reservationId);
-  if (reservation.status === 'confirmed') await advance(ctx, trx, reservation, 'cook_cancel');
-  else if (reservation.releaseAt) await advance(ctx, trx, reservation, 'grant_refund');
-  else throw new AppError('conflict', 'That reservation was never paid, or is already refunded.');
+  if (!isCharged(reservation)) {
+    throw new AppError('conflict', 'That reservation was never paid, or is already refunded.');
+  }
+  await refundInFull(ctx, trx, reservation);
 }
 
 /** The operator sides with the cook. A card dispute goes on holding until the bank decides. */

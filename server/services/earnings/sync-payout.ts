@@ -14,6 +14,8 @@ import { MONEY_JOB_RETRIES, reportStuck } from './provider-calls.ts';
 
 /** How long we keep asking whether a bank has sent a paid transfer back. */
 const WATCHED_FOR = 30 * DAY;
+/** A transfer that lacks funds or approval waits at the provider for ever, without failing. */
+const OVERDUE_AFTER = 5 * DAY;
 
 export const syncPayoutJob: Job<{ payoutId: string }> = {
   name: 'sync-payout',
@@ -39,6 +41,14 @@ export async function syncPayout(ctx: Context, id: string): Promise<void> {
   const transfer = await (providerId
     ? ctx.payouts.getTransfer(providerId)
     : ctx.payouts.transfer({ requestId: id, beneficiaryId, amountMinor, currency }));
+  if (transfer.status === 'pending' && ctx.clock.now() > after(payout.createdAt, OVERDUE_AFTER)) {
+    await reportStuck(ctx, {
+      targetType: 'payout',
+      targetId: id,
+      reason:
+        "This payout is overdue. See in the provider's console if it lacks funds or approval.",
+    });
+  }
   const isWatched = ctx.clock.now() < after(payout.createdAt, WATCHED_FOR);
   if (providerId && transfer.status === payout.status && isWatched) return;
 

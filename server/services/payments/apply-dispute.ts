@@ -8,31 +8,22 @@ import type { Dispute } from '../../interfaces/payments.ts';
 import { book } from '../earnings/ledger.ts';
 import { addToInbox } from '../inbox/add-to-inbox.ts';
 import { notify } from '../notices/notify.ts';
-import { type Locked, lockReservation } from '../reservations/lock.ts';
+import type { Locked } from '../reservations/lock.ts';
 import { SYNC_REFUND } from '../reservations/money-jobs.ts';
+import { isCharged } from '../reservations/refund-in-full.ts';
 import { restartRefund } from './retry-refund.ts';
-import { syncPayment } from './sync-payment.ts';
+import { withCharge } from './with-charge.ts';
 
 const NEWS: Record<DisputeStatus, [title: string, consequence: string]> = {
   open: ['A payment is disputed', 'are on hold until their bank decides'],
-  won: ['A dispute was settled in your favour', 'are yours again'],
+  won: ['A dispute is over', 'are no longer on hold for it'],
   lost: ['A dispute was lost', 'have been taken off your balance'],
 };
 
 /** Holds, frees or takes back a reservation's earnings, as its card dispute now stands. */
 export async function applyDispute(ctx: Context, dispute: Dispute): Promise<void> {
   const { id, intentId, amountMinor, status } = dispute;
-  // The dispute may be the first that we hear of the payment.
-  await syncPayment(ctx, intentId);
-  const payment = await ctx.db
-    .selectFrom('payments')
-    .select('reservationId')
-    .where('intentId', '=', intentId)
-    .executeTakeFirst();
-  if (!payment) return;
-
-  await ctx.db.transaction().execute(async (trx) => {
-    const reservation = await lockReservation(trx, payment.reservationId);
+  await withCharge(ctx, intentId, async (trx, reservation) => {
     const known = await trx
       .selectFrom('disputes')
       .select('status')
@@ -72,11 +63,11 @@ async function tellOperator(
 async function tellCook(
   ctx: Context,
   trx: Trx,
-  { cookId, dishName, status, releaseAt, paymentIntentId }: Locked,
+  reservation: Locked,
   dispute: Dispute,
 ): Promise<void> {
-  const hasStake = paymentIntentId === dispute.intentId && (status === 'confirmed' || releaseAt);
-  if (!hasStake) return;
+  const { cookId, dishName, paymentIntentId } = reservation;
+  if (paymentIntentId !== dispute.intentId || !isCharged(reservation)) return;
   const [title, consequence] = NEWS[dispute.status];
   await notify(ctx, trx, [cookId], {
     kind: 'money',

@@ -3,6 +3,7 @@ import type { ProviderEvent, Webhook } from '../../interfaces/payments.ts';
 import { orUnavailable } from '../earnings/provider-calls.ts';
 import { syncPayout } from '../earnings/sync-payout.ts';
 import { applyDispute } from './apply-dispute.ts';
+import { applyOutsideRefund } from './apply-outside-refund.ts';
 import { syncPayment } from './sync-payment.ts';
 import { syncRefund } from './sync-refund.ts';
 
@@ -16,11 +17,12 @@ export async function receiveWebhook(ctx: Context, webhook: Webhook): Promise<{ 
 async function follow(ctx: Context, { about, id }: ProviderEvent): Promise<void> {
   if (about === 'intent') return syncPayment(ctx, id);
   if (about === 'dispute') return applyDispute(ctx, await ctx.payments.getDispute(id));
-  // An id that we have yet to record belongs to a job that is still at work, and will ask itself.
   const row = await ctx.db
     .selectFrom(about === 'refund' ? 'refunds' : 'payouts')
     .select('id')
     .where('providerId', '=', id)
     .executeTakeFirst();
   if (row) await (about === 'refund' ? syncRefund : syncPayout)(ctx, row.id);
+  // A transfer that we have yet to record belongs to a job that is at work, and will ask itself.
+  else if (about === 'refund') await applyOutsideRefund(ctx, await ctx.payments.getRefund(id));
 }

@@ -274,3 +274,51 @@ test('a dispute holds earnings until it is won, and a refund until it is decided
   expect(await balanceOf(won.cook)).toEqual([0, 720]);
   expect(airwallex.moneyOf(lost.intentId)).toEqual({ captured: 800, refunded: 500, lost: 300 });
 });
+
+test("a refund made in Airwallex's console is followed, even if its webhook is lost", async () => {
+  const [waiting, eaten, part, queried] = await Promise.all([paid(), paid(), paid(), paid()]);
+  await Promise.all([eaten, part, queried].map(({ collect }) => collect()));
+  airwallex.refundInConsole(waiting.intentId);
+  airwallex.refundInConsole(part.intentId, 300);
+  // Accepting a bank's request for information makes a refund, which must not count twice.
+  airwallex.refundInConsole(queried.intentId);
+  await deliver();
+  await server.runDue();
+  const query = Object.assign(airwallex.dispute(queried.intentId), { stage: 'RFI' });
+  airwallex.moveDispute(query, 'ACCEPTED');
+  await deliver();
+  expect(await reread(waiting.diner, waiting.hold)).not.toHaveProperty('address');
+
+  airwallex.refundInConsole(eaten.intentId);
+  airwallex.refundsPerPage = 3;
+  await server.runDue();
+  expect(await inboxAbout(server, part.hold.id)).toMatchObject([{ kind: 'money_job' }]);
+  expect(await balanceOf(part.cook)).toEqual([720, 0]);
+  await decide(server, part.hold.id, 'refund');
+
+  for (const { cook, diner, hold, intentId } of [waiting, eaten, part, queried]) {
+    expect(await reread(diner, hold)).toMatchObject({ status: 'refunded', refundStatus: 'done' });
+    expect([airwallex.moneyOf(intentId).refunded, await balanceOf(cook)]).toEqual([800, [0, 0]]);
+    const entries = await server.ctx.db
+      .selectFrom('ledger')
+      .select('amountMinor')
+      .where('reservationId', '=', hold.id)
+      .where('account', 'in', ['refunds', 'disputes'])
+      .execute();
+    expect(entries.reduce((sum, { amountMinor }) => sum + amountMinor, 0)).toBe(800);
+  }
+});
+
+test('a payout that waits for funds for days reaches the operator', async () => {
+  const { cook, collect } = await paid();
+  await collect();
+  await cook.call('PUT /earnings/account', { body: { details: bankDetails() } });
+  await moveClock(server, daysLater(2, '12:00'));
+  const [{ id }] = (await cook.call('GET /earnings/payouts')).items;
+  const transfer = airwallex.transfers.values().find(({ request_id }) => request_id === id);
+  airwallex.moveTransfer(transfer, 'OVERDUE');
+  await deliver();
+  expect(await inboxAbout(server, id)).toEqual([]);
+  await moveClock(server, daysLater(8, '12:00'));
+  expect(await inboxAbout(server, id)).toMatchObject([{ kind: 'money_job', targetType: 'payout' }]);
+});

@@ -100,6 +100,16 @@ export class AirwallexAccount {
     return dispute;
   }
 
+  /** What the operator does in Airwallex's console. */
+  refundInConsole(intentId, amountMinor = this.moneyOf(intentId).captured) {
+    const { currency, owner, refunds } = this.intents.get(intentId);
+    const amount = major(amountMinor, currency);
+    const fields = { payment_intent_id: intentId, amount, currency, owner };
+    const refund = this.add('refunds', 'rfd', fields);
+    refunds.push(refund);
+    this.moveRefund(refund, 'ACCEPTED');
+  }
+
   moveDispute = (dispute, status) => this.setStatus('payment_dispute', dispute, status);
   moveRefund = (refund, status) => this.setStatus('refund', refund, status);
   moveTransfer = (transfer, status) => this.setStatus('payout.transfer', transfer, status);

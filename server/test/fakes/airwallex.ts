@@ -93,7 +93,14 @@ function createRoutes(fake) {
       fake.moveRefund(refund, fake.newRefundStatus(owner));
       return ok(refund, 201);
     },
-    'GET pa/refunds': ({ query }) => list(fake.refunds, query, 'payment_intent_id'),
+    'GET pa/refunds': ({ query }) => {
+      const intentId = query.get('payment_intent_id');
+      const all = intentId ? fake.intents.get(intentId).refunds : [...fake.refunds.values()];
+      const size = Math.min(Number(query.get('page_size') ?? 10), fake.refundsPerPage);
+      const start = Number(query.get('page_num') ?? 0) * size;
+      const items = all.slice(start, start + size).map(fake.show);
+      return { json: { items, has_more: start + size < all.length } };
+    },
     'GET pa/refunds/:id': ({ id }) => ok(fake.refunds.get(id)),
 
     'GET pa/payment_disputes': ({ query }) => {
@@ -129,6 +136,7 @@ class FakeAirwallex extends AirwallexAccount {
   newRefundStatus: (owner: string) => string = () => 'ACCEPTED';
   faultFor: (route: string, owner?: string) => Fault | undefined = () => undefined;
   disputesPerPage = 100;
+  refundsPerPage = 100;
   /** Requests that the real API would call malformed. A test expects none. */
   violations = [];
   tokens = new Set();
