@@ -5,7 +5,7 @@ import { allergen, byId, instantInput, setOf } from './fields.ts';
 import { reservation } from './reservations.ts';
 
 const paymentInput = z.object({
-  pickupSlot: instantInput.optional(),
+  pickupSlot: instantInput.nullish(),
   /** The allergens on the diner's avoid-list that they have seen and accepted. */
   acknowledgedAllergens: setOf(allergen).default([]),
 });

@@ -41,7 +41,7 @@ export const reservation = z.object({
   pickedUpAt: instant.nullable(),
   codeLockedUntil: instant.nullable(),
   noteWrittenAt: instant.nullable(),
-  problem: z.enum(['can_report', 'reported']).nullable(),
+  problem: z.enum(['can_report', 'reported', 'settled']).nullable(),
   createdAt: instant,
   /** For the diner only. */
   paymentIntentId: z.string().optional(),

@@ -78,7 +78,7 @@ function toReply({ id, clientSecret }: Intent): PaymentIntent {
   return { paymentIntentId: id, clientSecret };
 }
 
-function chooseSlot(window: PickupWindow, wanted: Date | undefined, now: Date): Date {
+function chooseSlot(window: PickupWindow, wanted: PaymentInput['pickupSlot'], now: Date): Date {
   const slot = pickupSlots(window, now).find(
     ({ start }) => !wanted || start.getTime() === wanted.getTime(),
   );

@@ -22,8 +22,8 @@ type Row = Selectable<ReservationTable> &
     noteWrittenAt: Date | null;
   };
 
-function selectReservations(
-  db: Db,
+export function selectReservations(
+  db: Pick<Db, 'selectFrom'>,
 ): SelectQueryBuilder<Tables, 'reservations' | 'listings' | 'users', Row> {
   return db
     .selectFrom('reservations')
@@ -47,9 +47,11 @@ function selectReservations(
     ]);
 }
 
+const PROBLEM_STATES = { open: 'reported', decided: 'settled' } as const;
+
 const iso = (time: Date | null): string | null => time?.toISOString() ?? null;
 
-function toReservation(row: Row, viewerId: string, now: Date): Reservation {
+export function toReservation(row: Row, viewerId: string, now: Date): Reservation {
   const { addressLine: line, addressLat: lat, addressLng: lng, codeLockedUntil } = row;
   const isDiner = row.dinerId === viewerId;
   const mayCollect = isDiner && row.status === 'confirmed';
@@ -74,7 +76,7 @@ function toReservation(row: Row, viewerId: string, now: Date): Reservation {
     pickedUpAt: iso(row.pickedUpAt),
     codeLockedUntil: codeLockedUntil && codeLockedUntil > now ? iso(codeLockedUntil) : null,
     noteWrittenAt: iso(row.noteWrittenAt),
-    problem: row.problem ? 'reported' : mayReport ? 'can_report' : null,
+    problem: row.problem ? PROBLEM_STATES[row.problem] : mayReport ? 'can_report' : null,
     createdAt: row.createdAt.toISOString(),
     ...(isDiner && row.paymentIntentId && { paymentIntentId: row.paymentIntentId }),
     ...(mayCollect && { pickupCode: row.pickupCode }),
@@ -92,7 +94,7 @@ const selectOne = precompile((arg: Arg<{ id: string; viewerId: string }>, db) =>
 );
 
 export async function getReservation(
-  { db, clock }: Context,
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
   viewerId: string,
   id: string,
 ): Promise<Reservation> {

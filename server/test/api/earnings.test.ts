@@ -128,6 +128,7 @@ test('a reported problem holds those earnings until the operator refunds or rele
   await decide(server, absent.id, 'refund');
   await decide(server, ill.id, 'release');
   expect(await reread(diner, absent)).toMatchObject({ status: 'refunded', refundStatus: 'done' });
+  expect(await reread(diner, ill)).toMatchObject({ status: 'picked_up', problem: 'settled' });
   expect(await balanceOf(cook)).toEqual([0, 1440]);
   expect(await itemsOf(cook, 'dinners')).toMatchObject([
     { status: 'released', portions: 2, feeMinor: 160 },

@@ -41,7 +41,7 @@ test.each([
   expect(suggestPost(last, LONDON, at(now))).toMatchObject({ startTime, endTime });
 });
 
-test('the window can be posted at any hour, also as the clocks change', () => {
+test('the window can be posted at any hour, also as the clocks change', async () => {
   const wall = (minutes) => new Date(minutes * MINUTE).toISOString().slice(11, 16);
   const days = [
     ['Europe/London', '2027-03-27'],
@@ -50,7 +50,7 @@ test('the window can be posted at any hour, also as the clocks change', () => {
     ['America/Santiago', '2027-04-03'],
     ['Asia/Kathmandu', '2027-01-12'],
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.constantFrom(...days),
       fc.nat(48 * 12),
@@ -72,9 +72,9 @@ test('the window can be posted at any hour, also as the clocks change', () => {
   );
 });
 
-test('a price carried to any other currency can be posted as it stands', () => {
+test('a price carried to any other currency can be posted as it stands', async () => {
   const currency = fc.constantFrom('GBP', 'JPY', 'INR', 'KWD', 'IDR', 'HKD', 'CLP');
-  fc.assert(
+  await fc.assert(
     fc.property(currency, currency, fc.integer({ min: 100, max: 5000 }), (from, to, share) => {
       const pricePerPortionMinor = Math.round((priceRange(from).min * share) / 100);
       const posted = { ...last, currency: from, pricePerPortionMinor };
