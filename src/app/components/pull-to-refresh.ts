@@ -13,6 +13,8 @@ import type { Query } from '../interfaces/query';
       <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)">
         <ion-refresher-content />
       </ion-refresher>
+    } @error {
+      <!-- Its code could not be fetched; the list still refreshes when the server is back. -->
     }
   `,
 })
