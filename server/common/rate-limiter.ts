@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { after } from '#domain/time';
+import { type Arg, precompile } from '../db/precompile.ts';
 import type { Basics } from './context.ts';
 import { AppError } from './errors.ts';
 
@@ -44,6 +45,24 @@ export async function countUse(basics: Basics, limit: RateLimit, subject: string
   claim.left -= 1;
 }
 
+const addUses = precompile(
+  (arg: Arg<{ key: string; uses: number; now: Date; windowEnd: Date; tooLate: Date }>, db) => {
+    // The upper bound ends a window that a clock moved backwards has left in the future.
+    const isRunning = sql`rate_limits.resets_at > ${arg('now')}
+      and rate_limits.resets_at < ${arg('tooLate')}`;
+    return db
+      .insertInto('rateLimits')
+      .values({ key: arg('key'), used: arg('uses'), resetsAt: arg('windowEnd') })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet({
+          used: sql`excluded.used + case when ${isRunning} then rate_limits.used else 0 end`,
+          resetsAt: sql`case when ${isRunning} then rate_limits.resets_at else excluded.resets_at end`,
+        }),
+      )
+      .returning(['used', 'resetsAt']);
+  },
+);
+
 async function claimBatch(
   { db }: Basics,
   { max, windowMs, batch = 1 }: RateLimit,
@@ -51,20 +70,10 @@ async function claimBatch(
   now: Date,
 ): Promise<Claim> {
   const windowEnd = after(now, windowMs);
-  // The upper bound ends a window that a clock moved backwards has left in the future.
-  const isRunning = sql`rate_limits.resets_at > ${now}
-    and rate_limits.resets_at < ${after(windowEnd, windowMs)}`;
-  const { used, resetsAt } = await db
-    .insertInto('rateLimits')
-    .values({ key, used: batch, resetsAt: windowEnd })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        used: sql`excluded.used + case when ${isRunning} then rate_limits.used else 0 end`,
-        resetsAt: sql`case when ${isRunning} then rate_limits.resets_at else excluded.resets_at end`,
-      }),
-    )
-    .returning(['used', 'resetsAt'])
-    .executeTakeFirstOrThrow();
+  const tooLate = after(windowEnd, windowMs);
+  const [row] = await addUses(db, { key, uses: batch, now, windowEnd, tooLate });
+  if (!row) throw new Error('The uses were not counted.');
+  const { used, resetsAt } = row;
   const left = Math.max(0, Math.min(batch, max - (used - batch)));
   return { left, isLast: used >= max, resetsAt };
 }

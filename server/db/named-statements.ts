@@ -26,7 +26,7 @@ export function withNamedStatements(pool: pg.Pool): PostgresPool {
   async function run(client: pg.PoolClient, text: string, values: unknown[]): Promise<unknown> {
     const name = values.length > 0 ? nameOf(text) : undefined;
     try {
-      return await client.query({ text, values, name });
+      return await client.query(name ? { text, name } : text, values);
     } catch (error) {
       if (!name || !(error instanceof pg.DatabaseError) || error.code !== STALE_PLAN) throw error;
       names.clear();

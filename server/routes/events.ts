@@ -1,4 +1,4 @@
-import { PassThrough } from 'node:stream';
+import type { OutgoingHttpHeaders } from 'node:http';
 import type { Routes } from '../common/routing.ts';
 import { EventHub } from '../services/live/event-hub.ts';
 
@@ -6,11 +6,14 @@ export const eventRoutes: Routes = (route, ctx) => {
   const hub = new EventHub(ctx);
 
   route('GET /events', async ({ session, reply }) => {
-    const stream = new PassThrough();
-    reply.raw.once('close', () => stream.destroy());
-    await hub.add(session, stream);
+    // Written straight to the socket and without chunks, since one event goes to thousands.
     // The second header asks a proxy in front not to hold events back.
-    void reply.type('text/event-stream').header('x-accel-buffering', 'no');
+    void reply.type('text/event-stream').header('x-accel-buffering', 'no').hijack();
+    const stream = reply.raw;
+    stream.removeHeader('transfer-encoding');
+    stream.writeHead(200, { ...reply.getHeaders(), connection: 'close' } as OutgoingHttpHeaders);
+    stream.flushHeaders();
+    await hub.add(session, stream);
     return stream;
   });
 };

@@ -39,7 +39,9 @@ function recentMondays(today: string): string[] {
   const day = new Date(today);
   const monday = before(day, ((day.getUTCDay() + 6) % 7) * DAY);
   return Array.from({ length: WEEKS_SHOWN }, (_, weeksAgo) =>
-    localDay(before(monday, weeksAgo * WEEK), 'UTC'),
+    before(monday, weeksAgo * WEEK)
+      .toISOString()
+      .slice(0, 10),
   ).reverse();
 }
 

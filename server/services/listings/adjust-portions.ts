@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { isLive, type ListingStatus } from '#domain/listings';
-import { type Broadcast, publish } from '../../common/broadcast.ts';
+import { publish } from '../../common/broadcast.ts';
 import { AppError, notFound } from '../../common/errors.ts';
 import { type Arg, precompile } from '../../db/precompile.ts';
 import type { Trx } from '../../db/schema.ts';
@@ -10,7 +10,6 @@ import { hasLiveStatus, isLiveAt } from './visibility.ts';
 export interface AdjustedListing extends EventSource {
   pricePerPortionMinor: number;
   currency: string;
-  pickupStart: Date;
   pickupEnd: Date;
 }
 
@@ -34,24 +33,33 @@ const updatePortions = precompile((arg: Arg<{ id: string; change: number; now: D
     .where('id', '=', arg('id'))
     .where(sql<boolean>`(${arg('change')} >= 0 or ${isLiveAt(arg('now'))})`)
     .where(sql<boolean>`portions_left + ${arg('change')} >= 0`)
-    .returning([...EVENT_COLUMNS, 'pricePerPortionMinor', 'currency', 'pickupStart', 'pickupEnd']),
+    .returning([...EVENT_COLUMNS, 'pricePerPortionMinor', 'currency', 'pickupEnd']),
 );
 
 /**
  * Takes portions (a negative change) or restores them, and locks the listing. Restoring always
- * works; taking needs a live dinner with enough left. `alongside` is published with the
- * new count, which saves a round trip.
+ * works; taking needs a live dinner with enough left.
  */
 export async function adjustPortions(
   trx: Trx,
   listingId: string,
   change: number,
   now: Date,
-  ...alongside: Broadcast[]
+): Promise<AdjustedListing> {
+  const listing = await adjustPortionsUnannounced(trx, listingId, change, now);
+  await publish(trx, portionsChanged(listing));
+  return listing;
+}
+
+/** The same, for a caller that publishes `portionsChanged` itself. */
+export async function adjustPortionsUnannounced(
+  trx: Trx,
+  listingId: string,
+  change: number,
+  now: Date,
 ): Promise<AdjustedListing> {
   const [listing] = await updatePortions(trx, { id: listingId, change, now });
   if (!listing) throw await refusalToTake(trx, listingId, now);
-  await publish(trx, portionsChanged(listing), ...alongside);
   return listing;
 }
 

@@ -1,9 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { DinnerSummary } from '#domain/api/listings';
+import { isoInstant } from '../../db/iso-instant.ts';
 import { personFrom } from '../people/person.ts';
-
-const isoInstant = (time: RawBuilder<unknown>): RawBuilder<string> =>
-  sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /**
  * Selects the listing in the row of `table`, which is `listings` or its alias, as a

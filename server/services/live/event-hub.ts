@@ -35,9 +35,16 @@ export class EventHub {
   }
 
   async add(session: Session, stream: Writable): Promise<void> {
+    if (stream.destroyed) return;
     this.#listeners.add(session, stream);
-    await this.#locate(session.userId);
-    if (stream.writable) stream.write(frame({ type: 'sync' }));
+    try {
+      await this.#locate(session.userId);
+    } catch (err) {
+      this.#ctx.log.warn({ err }, 'Could not open an event stream');
+      stream.destroy();
+      return;
+    }
+    if (!stream.writableEnded) stream.write(frame({ type: 'sync' }));
     if (this.#ctx.stopping.aborted) stream.end();
   }
 

@@ -1,4 +1,5 @@
 import { AppError } from '../../common/errors.ts';
+import { type Arg, precompile } from '../../db/precompile.ts';
 import type { Trx } from '../../db/schema.ts';
 
 /**
@@ -15,14 +16,17 @@ export async function lockUsers(trx: Trx, ...userIds: string[]): Promise<void> {
     .execute();
 }
 
-/** Locks the caller, and refuses a write that their deletion or suspension has overtaken. */
-export async function lockCaller(trx: Trx, userId: string): Promise<void> {
-  const { deletedAt, suspendedAt } = await trx
+const lockOne = precompile((arg: Arg<{ userId: string }>, db) =>
+  db
     .selectFrom('users')
     .select(['deletedAt', 'suspendedAt'])
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  if (deletedAt) throw new AppError('unauthenticated');
-  if (suspendedAt) throw new AppError('suspended');
+    .where('id', '=', arg('userId'))
+    .forNoKeyUpdate(),
+);
+
+/** Locks the caller, and refuses a write that their deletion or suspension has overtaken. */
+export async function lockCaller(trx: Trx, userId: string): Promise<void> {
+  const [user] = await lockOne(trx, { userId });
+  if (!user || user.deletedAt) throw new AppError('unauthenticated');
+  if (user.suspendedAt) throw new AppError('suspended');
 }

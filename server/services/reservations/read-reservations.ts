@@ -1,91 +1,12 @@
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import type { Page, PageQuery, Person } from '#domain/api/fields';
-import type { DinnerSummary } from '#domain/api/listings';
+import { sql } from 'kysely';
+import type { Page, PageQuery } from '#domain/api/fields';
 import type { Reservation } from '#domain/api/reservations';
-import { canReportProblem } from '#domain/reservation-terms';
 import type { Context } from '../../common/context.ts';
 import { notFound } from '../../common/errors.ts';
 import { pageByTime } from '../../common/paging.ts';
 import { type Arg, precompile } from '../../db/precompile.ts';
-import type { Db, Tables } from '../../db/schema.ts';
-import type { ListingTable } from '../../db/tables/dinners.ts';
-import type { ReservationTable } from '../../db/tables/reservations.ts';
-import { dinnerSummaryFrom } from '../listings/dinner-summary.ts';
-import { personFrom } from '../people/person.ts';
 import { IS_LIVE } from './lock.ts';
-
-type Row = Selectable<ReservationTable> &
-  Pick<ListingTable, 'addressLine' | 'addressLat' | 'addressLng' | 'pickupStart'> & {
-    diner: Person;
-    dinner: DinnerSummary;
-    refundStatus: Reservation['refundStatus'];
-    noteWrittenAt: Date | null;
-  };
-
-export function selectReservations(
-  db: Pick<Db, 'selectFrom'>,
-): SelectQueryBuilder<Tables, 'reservations' | 'listings' | 'users', Row> {
-  return db
-    .selectFrom('reservations')
-    .innerJoin('listings', 'listings.id', 'reservations.listingId')
-    .innerJoin('users', 'users.id', 'reservations.dinerId')
-    .selectAll('reservations')
-    .select(['addressLine', 'addressLat', 'addressLng', 'pickupStart'])
-    .select((eb) => [
-      personFrom('users').as('diner'),
-      dinnerSummaryFrom().as('dinner'),
-      eb
-        .selectFrom('refunds')
-        .select('refunds.status')
-        .whereRef('refunds.intentId', '=', 'reservations.paymentIntentId')
-        .as('refundStatus'),
-      eb
-        .selectFrom('warmNotes')
-        .select('warmNotes.createdAt')
-        .whereRef('warmNotes.reservationId', '=', 'reservations.id')
-        .as('noteWrittenAt'),
-    ]);
-}
-
-const PROBLEM_STATES = { open: 'reported', decided: 'settled' } as const;
-
-const iso = (time: Date | null): string | null => time?.toISOString() ?? null;
-
-export function toReservation(row: Row, viewerId: string, now: Date): Reservation {
-  const { addressLine: line, addressLat: lat, addressLng: lng, codeLockedUntil } = row;
-  const isDiner = row.dinerId === viewerId;
-  const mayCollect = isDiner && row.status === 'confirmed';
-  const mayReport = isDiner && canReportProblem(row, now);
-  return {
-    id: row.id,
-    listingId: row.listingId,
-    dinerId: row.dinerId,
-    diner: row.diner,
-    dinner: row.dinner,
-    portions: row.portions,
-    amountMinor: row.amountMinor,
-    feeMinor: row.feeMinor,
-    currency: row.currency,
-    status: row.status,
-    endReason: row.endReason,
-    refundStatus: row.refundStatus,
-    holdExpiresAt: row.status === 'pending_payment' ? iso(row.holdExpiresAt) : null,
-    pickupSlot: iso(row.pickupSlot),
-    allergensAdded: row.allergensAdded,
-    confirmedAt: iso(row.confirmedAt),
-    pickedUpAt: iso(row.pickedUpAt),
-    codeLockedUntil: codeLockedUntil && codeLockedUntil > now ? iso(codeLockedUntil) : null,
-    noteWrittenAt: iso(row.noteWrittenAt),
-    problem: row.problem ? PROBLEM_STATES[row.problem] : mayReport ? 'can_report' : null,
-    createdAt: row.createdAt.toISOString(),
-    ...(isDiner && row.paymentIntentId && { paymentIntentId: row.paymentIntentId }),
-    ...(mayCollect && { pickupCode: row.pickupCode }),
-    ...(mayCollect &&
-      line !== null &&
-      lat !== null &&
-      lng !== null && { address: { line, lat, lng } }),
-  };
-}
+import { selectReservations, toReservation } from './reservation-view.ts';
 
 const selectOne = precompile((arg: Arg<{ id: string; viewerId: string }>, db) =>
   selectReservations(db)

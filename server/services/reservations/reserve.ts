@@ -1,34 +1,26 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Reservation } from '#domain/api/reservations';
-import { HOLD_DURATION, PICKUP_CODE } from '#domain/reservation-terms';
-import { after } from '#domain/time';
-import { changed } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import type { Trx } from '../../db/schema.ts';
-import { adjustPortions } from '../listings/adjust-portions.ts';
 import { lockCaller } from '../people/lock-users.ts';
 import { advance } from './advance.ts';
-import { priceOf, resizeHold } from './change-hold.ts';
+import { resizeHold } from './change-hold.ts';
 import { checkMayReserve } from './check-may-reserve.ts';
 import { lockListings, lockReservation } from './lock.ts';
 import { getReservation } from './read-reservations.ts';
-
-interface Wish {
-  listingId: string;
-  portions: number;
-}
+import { startHold, type Wish } from './start-hold.ts';
 
 /** Holds portions until they are paid for. A diner has one hold, so a repeat gives the same one. */
-export async function reserve(ctx: Context, dinerId: string, wish: Wish): Promise<Reservation> {
-  const id = await ctx.db.transaction().execute(async (trx) => {
+export function reserve(ctx: Context, dinerId: string, wish: Wish): Promise<Reservation> {
+  return ctx.db.transaction().execute(async (trx) => {
     // One diner's requests take turns, with each other and with a block or a suspension.
     await lockCaller(trx, dinerId);
     const { hold } = await checkMayReserve(trx, dinerId, wish.listingId, ctx.clock.now());
     const keptId = hold && (await keepOrEnd(ctx, trx, hold, wish));
-    return keptId ?? insertHold(ctx, trx, dinerId, wish);
+    return keptId
+      ? getReservation({ db: trx, clock: ctx.clock }, dinerId, keptId)
+      : startHold(ctx, trx, dinerId, wish);
   });
-  return getReservation(ctx, dinerId, id);
 }
 
 /** Gives the id of the diner's earlier hold if it serves for this wish too. */
@@ -48,44 +40,4 @@ async function keepOrEnd(
   }
   await advance(ctx, trx, hold, hasLapsed ? 'expire' : 'replace');
   return undefined;
-}
-
-async function insertHold(
-  ctx: Context,
-  trx: Trx,
-  dinerId: string,
-  { listingId, portions }: Wish,
-): Promise<string> {
-  const createdAt = ctx.clock.now();
-  const listing = await adjustPortions(
-    trx,
-    listingId,
-    -portions,
-    createdAt,
-    changed('reservations', dinerId),
-  );
-  const id = randomUUID();
-  const status = 'pending_payment';
-  const fullTime = after(createdAt, HOLD_DURATION);
-  await trx
-    .with('history', (db) =>
-      db
-        .insertInto('reservationHistory')
-        .values({ reservationId: id, event: 'hold', status, createdAt }),
-    )
-    .insertInto('reservations')
-    .values({
-      id,
-      listingId,
-      dinerId,
-      cookId: listing.cookId,
-      ...priceOf(portions, listing.pricePerPortionMinor),
-      currency: listing.currency,
-      status,
-      pickupCode: String(randomInt(10 ** PICKUP_CODE.digits)).padStart(PICKUP_CODE.digits, '0'),
-      holdExpiresAt: fullTime < listing.pickupEnd ? fullTime : listing.pickupEnd,
-      createdAt,
-    })
-    .execute();
-  return id;
 }
