@@ -17,13 +17,15 @@ const usual = {
 } as const;
 const small = { width: 320, height: 568 };
 
+// Chromium rereads a container query's rems only on a resize, so large text sits between other widths.
 export const VARIANTS: Variant[] = [
   { ...usual, name: 'light', runsAxe: true },
   { ...usual, name: 'dark', colorScheme: 'dark', runsAxe: true },
   { ...usual, name: 'tall', height: 1500 },
-  { ...usual, ...small, name: 'small' },
+
   { ...usual, name: 'large-text', width: 320, height: 1100, textScale: 2 },
   { ...usual, name: 'desktop', width: 1280, height: 800 },
+  { ...usual, ...small, name: 'small' },
   { ...usual, name: 'ios-light', platform: 'ios' },
   { ...usual, ...small, name: 'ios-dark', platform: 'ios', colorScheme: 'dark' },
 ];

@@ -49,12 +49,17 @@ ion-modal.sheet {
   --height: auto;
   --background: var(--ground);
   --border-radius: 28px 28px 0 0;
-  --backdrop-opacity: 0.5;
+  --backdrop-opacity: 0.55;
+  --box-shadow: 0 0 0 1px var(--line);
   // Ionic zeroes these inline, unaware that a tall sheet reaches the system bars.
   --ion-safe-area-top: inherit !important;
   --ion-safe-area-bottom: inherit !important;
 
   align-items: flex-end;
+
+  .action-bar {
+    padding-inline: 20px;
+  }
 
   > .ion-page {
     position: relative;
@@ -74,6 +79,11 @@ ion-toast {
   --color: var(--ground);
   --button-color: var(--ground);
   --border-radius: var(--radius-small);
+}
+
+// Ionic's own is too faint to set a dialog apart in the dark.
+:is(ion-alert, ion-action-sheet):is(.md, .ios) {
+  --backdrop-opacity: 0.55;
 }
 
 ion-action-sheet.md {

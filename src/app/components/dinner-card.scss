@@ -13,7 +13,7 @@ article {
 }
 
 h2 {
-  font-size: 1.3125rem;
+  font-size: min(1.3125rem, 10vw);
 }
 
 app-dish-photo {

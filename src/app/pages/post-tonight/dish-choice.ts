@@ -19,6 +19,7 @@ import { DishPhoto } from '../../components/dish-photo';
   styles: `
     :host {
       flex-wrap: wrap;
+      row-gap: 4px;
       padding: 12px;
     }
     app-dish-photo {
@@ -30,7 +31,7 @@ import { DishPhoto } from '../../components/dish-photo';
       border-radius: var(--radius-small);
     }
     .stack {
-      flex-basis: 5.25rem;
+      flex-basis: 7rem;
       gap: 4px;
     }
     .display {

@@ -27,14 +27,14 @@ h2 {
 .stats {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
+  gap: 8px 4px;
   align-self: stretch;
   padding-top: 12px;
   border-top: 1px solid var(--line);
 
   li {
     display: grid;
-    flex: 1 1 3.75rem;
+    flex: 1 1 3.7rem;
   }
 
   .display {
