@@ -36,6 +36,7 @@ test('check 9: a dinner 7 km away is hidden at 5 km and shown at 10; friends com
   await expect(dishNames).toHaveText([markup, 'Biryani']);
   await expect(page.locator('img[src=x]')).toHaveCount(0);
 
+  await expect(page.getByText('Everyone nearby', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Friends only' }).tap();
   await expect(page.getByText(EMPTY)).toBeVisible();
   await diner.call('PUT /follows/:userId', { params: { userId: friend.id } });

@@ -46,6 +46,7 @@ h3,
 .display {
   font-family: var(--display-font);
   font-weight: 400;
+  font-synthesis-weight: none;
   font-variant-numeric: lining-nums;
   line-height: 1.2;
 }

@@ -13,7 +13,7 @@
           Your device gave only a rough location. Move the map until the pin is on the door.
         }
       </p>
-      <app-pin-picker [start]="place" (moved)="pin.set($event); failure.set(undefined)" />
+      <app-pin-picker [start]="place" (moved)="pin.set($event)" />
       @if (place.precision === 'area') {
         <label class="accept row">
           <input
@@ -21,7 +21,7 @@
             type="checkbox"
             [checked]="acceptsRoughPin() || !isRough()"
             [disabled]="!isRough()"
-            (change)="acceptsRoughPin.set(accept.checked); failure.set(undefined)"
+            (change)="acceptsRoughPin.set(accept.checked)"
           />
           The pin is close enough
         </label>
@@ -51,7 +51,7 @@
   }
   @if (place) {
     <div actions class="action-bar">
-      @if (failure(); as message) {
+      @if (problem(); as message) {
         <p class="error" role="alert">{{ message }}</p>
       }
       <button class="button" form="pickup-address" [disabled]="form().submitting()">

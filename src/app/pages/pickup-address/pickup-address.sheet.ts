@@ -45,6 +45,8 @@ export class PickupAddressSheet {
   readonly #account = inject(Account);
   readonly #sheets = inject(Sheets);
   readonly #entry = signal({ line: inject(Session).user()?.address?.line ?? '' });
+  readonly #hasTriedToSave = signal(false);
+  readonly #failure = signal<string | undefined>(undefined);
 
   protected readonly form = form(this.#entry, (path) =>
     validateStandardSchema(path, addressInput.pick({ line: true })),
@@ -53,13 +55,19 @@ export class PickupAddressSheet {
   protected readonly found = signal<FoundPlace | undefined>(undefined);
   protected readonly pin = linkedSignal<Point | undefined>(this.found);
   protected readonly acceptsRoughPin = signal(false);
-  protected readonly failure = signal<string | undefined>(undefined);
+
   protected readonly offset = computed(() => {
     const [found, pin] = [this.found(), this.pin()];
     return found && pin && describeOffset(found, pin);
   });
   /** A town's centre or a coarse fix, which is not the door until the cook moves or accepts it. */
   protected readonly isRough = computed(() => this.found()?.precision === 'area' && !this.offset());
+  readonly #needsBetterPin = computed(() => this.isRough() && !this.acceptsRoughPin());
+  protected readonly problem = computed(() =>
+    this.#hasTriedToSave() && this.#needsBetterPin()
+      ? 'Move the pin to the door, or tick that it’s close enough.'
+      : this.#failure(),
+  );
 
   constructor() {
     this.#sheets.askBeforeDismissing(() => this.found() !== undefined);
@@ -70,7 +78,8 @@ export class PickupAddressSheet {
   protected startFrom(place: FoundPlace | undefined): void {
     this.found.set(place);
     this.acceptsRoughPin.set(false);
-    this.failure.set(undefined);
+    this.#hasTriedToSave.set(false);
+    this.#failure.set(undefined);
     // The device's point comes with no address, and the last one saved may be somewhere else.
     if (place) this.form().reset({ line: place.typed ?? '' });
   }
@@ -78,15 +87,12 @@ export class PickupAddressSheet {
   protected async save(event: Event): Promise<void> {
     event.preventDefault();
     const pin = this.pin();
-    if (!pin) return;
-    if (this.isRough() && !this.acceptsRoughPin()) {
-      this.failure.set('Move the pin to the door, or tick that it’s close enough.');
-      return;
-    }
+    this.#hasTriedToSave.set(true);
+    if (!pin || this.#needsBetterPin()) return;
     const failure = await submitForm(this.form, async ({ line }) => {
       await this.#account.setAddress({ line, lat: pin.lat, lng: pin.lng });
       await this.#sheets.close(true);
     });
-    this.failure.set(failure);
+    this.#failure.set(failure);
   }
 }

@@ -46,7 +46,7 @@ const SHARED_AT_FIRST = 3;
       align-self: stretch;
 
       > * {
-        flex: 1 1 8rem;
+        flex: 1 1 7rem;
       }
     }
   `,

@@ -30,3 +30,11 @@
 >
   <ion-icon [icon]="showsMap() ? icons.listOutline : icons.mapOutline" aria-hidden="true" />
 </button>
+
+<p class="caption muted" aria-live="polite">
+  @if (feed.friendsOnly()) {
+    <b>Friends only.</b> Turn it off for everyone nearby.
+  } @else {
+    <b>Everyone nearby</b>{{ showsMap() ? '' : ', friends first. Swipe right to reserve.' }}
+  }
+</p>

@@ -68,6 +68,14 @@ option {
   font-size: 20px;
 }
 
+.caption {
+  flex-basis: 100%;
+  margin-bottom: -4px;
+  padding-inline: 4px;
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+
 // Still one row on the narrowest phones.
 @media (width < 380px) {
   :host {
