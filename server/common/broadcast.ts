@@ -1,4 +1,4 @@
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Point } from '#domain/geo';
 import type { Audience } from '#domain/listings';
 import type { LiveEvent, Topic } from '#domain/live-events';
@@ -19,17 +19,8 @@ export type Broadcast =
 
 /** Inside a transaction it goes out on commit, and not at all on rollback. */
 export async function publish(db: Db, ...broadcasts: Broadcast[]): Promise<void> {
-  await sql`select ${publishing(sql.val(payloadsOf(...broadcasts)))}`.execute(db);
-}
-
-/** The same as a column, for a statement that gives one row and can save the round trip. */
-export function publishing(payloads: Expression<string[]>): RawBuilder<number> {
-  return sql`(select count(pg_notify(${BROADCAST_CHANNEL}, payload))
-    from unnest(${payloads}::text[]) payload)`;
-}
-
-export function payloadsOf(...broadcasts: Broadcast[]): string[] {
-  return broadcasts.map((broadcast) => JSON.stringify(broadcast));
+  const payloads = broadcasts.map((broadcast) => JSON.stringify(broadcast));
+  await sql`select pg_notify(${BROADCAST_CHANNEL}, unnest(${payloads}::text[]))`.execute(db);
 }
 
 /** Tells these users' open apps to fetch something again. */

@@ -4,6 +4,7 @@ import type { Context } from '../../common/context.ts';
 import type { Trx } from '../../db/schema.ts';
 import { lockCaller } from '../people/lock-users.ts';
 import { advance } from './advance.ts';
+import { announceHold } from './announce-holds.ts';
 import { resizeHold } from './change-hold.ts';
 import { checkMayReserve } from './check-may-reserve.ts';
 import { lockListings, lockReservation } from './lock.ts';
@@ -11,8 +12,8 @@ import { getReservation } from './read-reservations.ts';
 import { startHold, type Wish } from './start-hold.ts';
 
 /** Holds portions until they are paid for. A diner has one hold, so a repeat gives the same one. */
-export function reserve(ctx: Context, dinerId: string, wish: Wish): Promise<Reservation> {
-  return ctx.db.transaction().execute(async (trx) => {
+export async function reserve(ctx: Context, dinerId: string, wish: Wish): Promise<Reservation> {
+  const held = await ctx.db.transaction().execute(async (trx) => {
     // One diner's requests take turns, with each other and with a block or a suspension.
     await lockCaller(trx, dinerId);
     const { hold } = await checkMayReserve(trx, dinerId, wish.listingId, ctx.clock.now());
@@ -21,6 +22,8 @@ export function reserve(ctx: Context, dinerId: string, wish: Wish): Promise<Rese
       ? getReservation({ db: trx, clock: ctx.clock }, dinerId, keptId)
       : startHold(ctx, trx, dinerId, wish);
   });
+  announceHold(ctx, held);
+  return held;
 }
 
 /** Gives the id of the diner's earlier hold if it serves for this wish too. */

@@ -3,13 +3,11 @@ import { sql } from 'kysely';
 import type { Reservation } from '#domain/api/reservations';
 import { HOLD_DURATION, PICKUP_CODE } from '#domain/reservation-terms';
 import { after } from '#domain/time';
-import { changed, payloadsOf, publishing } from '../../common/broadcast.ts';
 import type { Context } from '../../common/context.ts';
 import { notFound } from '../../common/errors.ts';
 import { type Arg, precompile } from '../../db/precompile.ts';
 import type { Trx } from '../../db/schema.ts';
 import { adjustPortionsUnannounced } from '../listings/adjust-portions.ts';
-import { portionsChanged } from '../listings/listing-events.ts';
 import { priceOf } from './change-hold.ts';
 import type { Locked } from './lock.ts';
 import { selectReservations, toReservation } from './reservation-view.ts';
@@ -35,8 +33,8 @@ const COLUMNS = [
 ] as const;
 type NewHold = Pick<Locked, (typeof COLUMNS)[number]>;
 
-/** One statement writes, announces and reads back a hold: round trips are most of its cost. */
-const insertHold = precompile((arg: Arg<NewHold & { payloads: string[] }>, db) => {
+/** One statement writes and reads back a hold: round trips are most of its cost. */
+const insertHold = precompile((arg: Arg<NewHold>, db) => {
   const withHold = db
     .with('history', (q) =>
       q.insertInto('reservationHistory').values({
@@ -54,10 +52,10 @@ const insertHold = precompile((arg: Arg<NewHold & { payloads: string[] }>, db) =
         .expression(sql`values (${sql.join(COLUMNS.map(arg))})`)
         .returningAll(),
     );
-  return selectReservations(withHold).select(publishing(arg('payloads')).as('published'));
+  return selectReservations(withHold);
 });
 
-/** Takes the portions for a locked diner who has no other hold. */
+/** Takes the portions for a locked diner who has no other hold. It tells nobody. */
 export async function startHold(
   { clock }: Context,
   trx: Trx,
@@ -78,7 +76,6 @@ export async function startHold(
     pickupCode: String(randomInt(10 ** PICKUP_CODE.digits)).padStart(PICKUP_CODE.digits, '0'),
     holdExpiresAt: fullTime < listing.pickupEnd ? fullTime : listing.pickupEnd,
     createdAt: now,
-    payloads: payloadsOf(portionsChanged(listing), changed('reservations', dinerId)),
   });
   if (!row) throw notFound();
   return toReservation(row, dinerId, now);

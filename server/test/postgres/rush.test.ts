@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { reserve } from '../../services/reservations/reserve.ts';
 import { aCook, aDiner, aHold, aListing, aReservation, CARDS } from '../support/scenarios.ts';
+import { listenAs } from '../support/event-stream.ts';
 import { useServer } from '../support/test-server.ts';
 
 const server = useServer();
@@ -81,4 +82,24 @@ test('guessing codes in parallel gets no more than five tries', async () => {
     ...Array(5).fill(400),
     ...Array(7).fill(423),
   ]);
+});
+
+test('a hold is announced even if its dinner is locked just afterwards', async () => {
+  const cook = await aCook(server);
+  const [listing, diner] = [await aListing(cook), await aDiner(server)];
+  const stream = await listenAs(cook);
+  await aHold(diner, listing);
+  await server.ctx.db.transaction().execute(async (trx) => {
+    await trx
+      .selectFrom('listings')
+      .select('id')
+      .where('id', '=', listing.id)
+      .forUpdate()
+      .execute();
+    await new Promise((resolve) => setTimeout(resolve, 150));
+  });
+  await expect
+    .poll(() => stream.events)
+    .toContainEqual({ type: 'portions', listingId: listing.id, portionsLeft: 3, status: 'open' });
+  stream.close();
 });
