@@ -2,6 +2,7 @@ import { aCook, aDiner, aListing } from '../server/test/support/scenarios.ts';
 import { expectAccessible } from './support/accessibility.ts';
 import { firstLoad, watchFirstCard } from './support/first-load.ts';
 import { expect, test } from './support/fixtures.ts';
+import { swipe } from './support/touch.ts';
 
 test('the tabs lead to their screens, and Back closes a sheet without leaving', async ({
   server,
@@ -10,6 +11,12 @@ test('the tabs lead to their screens, and Back closes a sheet without leaving', 
   const page = await openAs(await aDiner(server));
   await page.getByRole('tab', { name: 'Foodies' }).tap();
   await expect(page.getByRole('heading', { name: 'Foodies', level: 1 })).toBeVisible();
+
+  const refresher = page.locator('app-foodies ion-refresher');
+  await expect(refresher).toHaveClass(/refresher-md/);
+  const refetched = page.waitForRequest('**/api/follows*');
+  await swipe(page.getByRole('searchbox'), { right: 0, down: 400 });
+  await refetched;
 
   await page.getByRole('button', { name: 'Demo: no real money' }).tap();
   await expect(page.getByRole('dialog', { name: 'Demo controls' })).toBeVisible();

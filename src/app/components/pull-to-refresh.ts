@@ -1,18 +1,17 @@
 import { Component, input } from '@angular/core';
-import { IonRefresher } from '@ionic/angular/ion-refresher';
-import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import type { Query } from '../interfaces/query';
+import { Refresher } from './refresher';
 
 /** Goes first inside an `ion-content`. */
 @Component({
   selector: 'app-pull-to-refresh',
-  imports: [IonRefresher, IonRefresherContent],
+  imports: [Refresher],
   host: { slot: 'fixed', style: 'display: contents' },
   template: `
-    @defer (on idle) {
-      <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)">
-        <ion-refresher-content />
-      </ion-refresher>
+    @defer (on timer(500ms)) {
+      <app-refresher [queries]="queries()" />
+    } @placeholder {
+      <!-- The list comes first. -->
     } @error {
       <!-- Its code could not be fetched; the list still refreshes when the server is back. -->
     }
@@ -20,9 +19,4 @@ import type { Query } from '../interfaces/query';
 })
 export class PullToRefresh {
   readonly queries = input.required<Pick<Query<unknown>, 'refresh'>[]>();
-
-  protected async refresh(refresher: { complete: () => Promise<void> }): Promise<void> {
-    await Promise.all(this.queries().map((query) => query.refresh()));
-    await refresher.complete();
-  }
 }

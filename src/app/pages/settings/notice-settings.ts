@@ -1,9 +1,12 @@
-import { Component, computed, inject } from '@angular/core';
-import { IonToggle } from '@ionic/angular/ion-toggle';
+import { Component, computed, CUSTOM_ELEMENTS_SCHEMA, inject } from '@angular/core';
+import { defineCustomElement as defineToggle } from '@ionic/core/components/ion-toggle.js';
 import { OPTIONAL_NOTICE_KINDS, type OptionalNoticeKind } from '#domain/notices';
 import { openDeviceSettings } from '../../services/device-settings';
 import { Push } from '../../services/push';
 import { Preferences } from './preferences';
+
+// Ionic's own element: its Angular wrapper would bring all of the forms into the first load.
+defineToggle();
 
 const NAMES: Record<OptionalNoticeKind, string> = {
   reservation: 'Reservations',
@@ -17,7 +20,7 @@ const NAMES: Record<OptionalNoticeKind, string> = {
 
 @Component({
   selector: 'app-notice-settings',
-  imports: [IonToggle],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   host: { class: 'stack' },
   template: `
     <h2>Notifications</h2>
@@ -37,9 +40,10 @@ const NAMES: Record<OptionalNoticeKind, string> = {
     <div class="card divided">
       @for (kind of kinds; track kind) {
         <ion-toggle
+          #toggle
           justify="space-between"
           [checked]="!muted().includes(kind)"
-          (ionChange)="set(kind, $event.detail.checked)"
+          (ionChange)="set(kind, toggle.checked)"
         >
           {{ names[kind] }}
         </ion-toggle>

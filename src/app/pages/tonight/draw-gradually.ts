@@ -1,8 +1,8 @@
 import { computed, effect, signal } from '@angular/core';
 import type { PagedQuery } from '../../interfaces/query';
 
-const FIRST_BATCH = 3;
-const BATCH = 6;
+const FIRST_BATCH = 2;
+const BATCH = 4;
 
 /**
  * The same list, growing by a few items a frame. On a slow phone a whole page of cards would hold
