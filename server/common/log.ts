@@ -17,5 +17,7 @@ function describeError(error: unknown): object {
 export function createLogger(config: Config): Logger {
   const options = { level: config.LOG_LEVEL, serializers: { err: describeError } };
   // Buffered, so that a line for each request does not cost a system call each.
-  return pino(options, destination({ sync: false }));
+  const logsRequests = ['debug', 'info'].includes(config.LOG_LEVEL);
+  const buffering = logsRequests && { minLength: 8192, periodicFlush: 200 };
+  return pino(options, destination({ sync: false, ...buffering }));
 }

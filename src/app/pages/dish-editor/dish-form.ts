@@ -17,7 +17,9 @@ export function dishForm(model: WritableSignal<DishModel>): FieldTree<DishModel>
     validateStandardSchema(dish.name, name);
     validateStandardSchema(dish.description, description.unwrap());
     validate(dish.allergens, ({ value }) =>
-      allergens.safeParse(value()).error?.issues.map(({ message }) => ({ kind: 'answer', message })),
+      allergens
+        .safeParse(value())
+        .error?.issues.map(({ message }) => ({ kind: 'answer', message })),
     );
   });
 }

@@ -70,7 +70,8 @@ export default class MyListingPage {
   protected async cancel({ id }: Listing): Promise<void> {
     const isSure = await this.#dialogs.confirm({
       title: 'Cancel this dinner?',
-      message: 'Everyone who hasn’t collected it is told, and refunded in full. You can’t undo this.',
+      message:
+        'Everyone who hasn’t collected it is told, and refunded in full. You can’t undo this.',
       confirm: 'Cancel dinner',
       cancel: 'Keep it',
       isDestructive: true,

@@ -32,7 +32,7 @@
       <app-pickup-place [(hasDeclared)]="hasDeclared" />
       <app-post-fields [post]="post" />
     } @else if (chosenId() && !fetchedDish.failure()) {
-<app-query-state [query]="fetchedDish" />
+      <app-query-state [query]="fetchedDish" />
     } @else {
       <app-query-state [query]="dishes">
         <app-empty-state empty [icon]="icon" heading="Every dinner starts with a dish">
