@@ -132,12 +132,3 @@ ion-alert .alert-button.alert-button-role-destructive,
 ion-action-sheet.md .action-sheet-destructive {
   color: var(--danger);
 }
-
-// Ionic hides a page with `display: none`, and hundreds of cards are then laid out again on return.
-@supports (content-visibility: hidden) {
-  :is(app-tabs, app-tonight).ion-page.ion-page-hidden {
-    display: flex !important;
-    content-visibility: hidden;
-    pointer-events: none;
-  }
-}
